@@ -1,0 +1,84 @@
+import {z} from 'zod';
+
+import type {Endpoint} from './endpoint';
+import {emptyReply} from './fields';
+import {LIMITS} from './limits';
+import {displayNameField, emailField, userSchema} from './users';
+
+// The zero of each script's digits that a phone's number pad may produce.
+const DIGIT_ZEROS = [
+  0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6,
+  0xd66, 0xe50, 0xed0, 0x1040, 0x17e0, 0xff10,
+];
+
+/** The digits of what was typed or pasted, as 0-9, without separators. */
+export const plainDigits = (typed: string) =>
+  [...typed]
+    .map(character => {
+      const point = character.charCodeAt(0);
+      const zero = DIGIT_ZEROS.find(at => point >= at && point <= at + 9);
+      return zero === undefined ? '' : point - zero;
+    })
+    .join('');
+
+export const codeField = z
+  .string('Enter the code')
+  .max(64)
+  .overwrite(plainDigits)
+  .length(LIMITS.codeDigits, `The code has ${LIMITS.codeDigits} digits`);
+
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+const tokenField = z.string().min(1).max(1000);
+
+export const authEndpoints = {
+  sendCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Mail a one-time code to an invited address',
+    access: 'public',
+    body: z.object({email: emailField}),
+    reply: emptyReply,
+  },
+  verify: {
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Sign in with a one-time code',
+    access: 'public',
+    body: z.object({email: emailField, code: codeField}),
+    reply: sessionSchema,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary:
+      'Get fresh tokens. A refresh token stays good until its successor is used',
+    access: 'public',
+    body: z.object({refreshToken: tokenField}),
+    reply: sessionSchema,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: "End this device's session",
+    access: 'employee',
+    reply: emptyReply,
+  },
+  setUp: {
+    method: 'POST',
+    path: '/auth/set-up',
+    summary: 'Become the first super admin, with the token of the set-up link',
+    access: 'public',
+    body: z.object({
+      token: tokenField,
+      email: emailField,
+      displayName: displayNameField,
+    }),
+    reply: sessionSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,39 @@
+import {z} from 'zod';
+
+import {messageSchema} from './messages';
+
+export const memberSchema = z.object({
+  userId: z.string(),
+  isAdmin: z.boolean(),
+  /** The member sees the messages whose ids are above this. */
+  joinedAfterId: z.string(),
+  /** Starts at `joinedAfterId`, and only advances. */
+  lastReadMessageId: z.string(),
+  readAt: z.string().nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** `unreadCount` stops here, so that its cost does not grow with a neglected chat. */
+export const UNREAD_COUNT_CAP = 999;
+/** More than a badge's "99+" needs, with room for deletions. */
+export const UNREAD_IDS_CAP = 120;
+
+/** A conversation as one member sees it. */
+export const conversationSchema = z.object({
+  id: z.string(),
+  type: z.enum(['direct', 'group']),
+  name: z.string().nullable(),
+  memberIds: z.array(z.string()),
+  members: z.array(memberSchema),
+  createdBy: z.string(),
+  /** When the viewer joined, until they can see a message. */
+  lastMessageAt: z.string(),
+  lastMessage: messageSchema.nullable(),
+  unreadCount: z.number(),
+  /** The newest unread messages. Unlike a count, ids merge with live frames in any order. */
+  unreadIds: z.array(z.string()),
+  muted: z.boolean(),
+  /** Rises when the name, the members or the viewer's mute change. */
+  version: z.number(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;

@@ -1,0 +1,53 @@
+import {z} from 'zod';
+
+/**
+ * A message's id is the server's counter in decimal, so ids order a conversation.
+ * Compare them as numbers. `0` stands for "before every message".
+ */
+export const messageIdField = z
+  .string()
+  .regex(/^(\d{1,15}|[1-8]\d{15})$/, 'Not a valid message id');
+
+/** A line that the server writes into a chat. Its sender is the person who acted. */
+export const chatLineSchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('created'), name: z.string()}),
+  z.object({kind: z.literal('renamed'), name: z.string()}),
+  z.object({kind: z.literal('added'), userIds: z.array(z.string())}),
+  z.object({kind: z.literal('removed'), userId: z.string()}),
+  z.object({kind: z.literal('left')}),
+  z.object({
+    kind: z.literal('admin'),
+    userId: z.string(),
+    isAdmin: z.boolean(),
+  }),
+]);
+export type ChatLine = z.infer<typeof chatLineSchema>;
+
+/** Who reacted, by emoji. */
+export const reactionsSchema = z.record(z.string(), z.array(z.string()));
+export type Reactions = z.infer<typeof reactionsSchema>;
+
+export const messageSchema = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  senderId: z.string(),
+  clientId: z.string(),
+  text: z.string().nullable(),
+  imageKey: z.string().nullable(),
+  reactions: reactionsSchema,
+  sentAt: z.string(),
+  status: z.literal('sent'),
+  /** Rises with every edit, deletion and reaction, so that the newer of two copies can be told. */
+  version: z.number(),
+  imageSize: z.object({width: z.number(), height: z.number()}).optional(),
+  /** Only the id travels, so each viewer resolves a quote with their own access. */
+  replyToId: z.string().optional(),
+  mentionIds: z.array(z.string()).optional(),
+  line: chatLineSchema.optional(),
+  editedAt: z.string().optional(),
+  deletedAt: z.string().optional(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const countsAsUnread = (message: Message, viewerId: string) =>
+  message.senderId !== viewerId && !message.line && !message.deletedAt;

@@ -1,0 +1,20 @@
+/** Sizes that the app's forms and the server both enforce. Text is counted in Unicode code points. */
+export const LIMITS = {
+  pageSize: 200,
+  requestBytes: 256 * 1024,
+  frameBytes: 32 * 1024,
+  searchQuery: 100,
+  email: 254,
+  displayName: 80,
+  invitesAtOnce: 500,
+  codeDigits: 6,
+  messageText: 4000,
+  groupName: 80,
+  groupColleagues: 100,
+  taskTitle: 150,
+  taskDescription: 2000,
+  taskNote: 1000,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 64_000_000,
+  photoLongEdge: 1600,
+} as const;

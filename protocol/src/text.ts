@@ -1,0 +1,65 @@
+import {z} from 'zod';
+
+export const countCharacters = (text: string) => [...text].length;
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair, and nobody types them on purpose.
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+const INVISIBLE_ONLY =
+  /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
+
+function tidy(text: string) {
+  const stored = text.replace(UNSTORABLE, '').replaceAll('\r\n', '\n');
+  return INVISIBLE_ONLY.test(stored) ? '' : stored.trim();
+}
+
+/** What a person typed: trimmed, possibly empty, at most `max` characters. */
+export const optionalText = (label: string, max: number) =>
+  z
+    .string(`${label} is required`)
+    .overwrite(tidy)
+    .refine(
+      text => text.length <= max || countCharacters(text) <= max,
+      `${label} can be at most ${max} characters`,
+    )
+    .meta({maxLength: max});
+
+export const requiredText = (label: string, max: number) =>
+  optionalText(label, max).min(1, `${label} is required`);
+
+/** A name or title, which is shown on one line however it was pasted. */
+export const requiredLine = (label: string, max: number) =>
+  requiredText(label, max).overwrite(text => text.replace(/\s+/g, ' '));
+
+// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and marks without width.
+// Indic vowel signs and the kana voicing marks spell different words, so they stay.
+const IGNORED_IN_SEARCH =
+  /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|\u0670|\u0640|\ufe0f|[\u200b-\u200f]/g;
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+};
+
+/** The form in which text is searched and names are sorted: no case, accents or width variants. */
+export const foldText = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_IN_SEARCH, '')
+    .replace(/[ßæœøłđıς’]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .normalize('NFC');
+
+/** A search finds text that holds every one of these. */
+export const searchWords = (query: string) =>
+  foldText(query).split(/\s+/).filter(Boolean);
+
+export function matchesSearch(text: string, query: string) {
+  const folded = foldText(text);
+  return searchWords(query).every(word => folded.includes(word));
+}
