@@ -1,0 +1,43 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {ROOT} from './run.js';
+import {buildIfStale, filesIn} from './stale.js';
+
+const OUTPUT = 'server/dist';
+
+async function bundle() {
+  // Not a static import: this file is loaded before anything is installed.
+  const {build} = await import('esbuild');
+  /** @type {{dependencies: Record<string, string>}} */
+  const {dependencies} = JSON.parse(
+    readFileSync(path.join(ROOT, 'server/package.json'), 'utf8'),
+  );
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: [
+      'server/src/main.ts',
+      ...filesIn('server/src').filter(file => file.endsWith('.worker.ts')),
+    ],
+    outdir: OUTPUT,
+    entryNames: '[name]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    sourcemap: true,
+    external: Object.keys(dependencies).filter(
+      name => name !== '@staffroom/protocol',
+    ),
+  });
+}
+
+export function buildServer() {
+  return buildIfStale({
+    name: 'the server',
+    output: OUTPUT,
+    inputs: ['server/src', 'server/package.json', 'server/tsconfig.json'],
+    make: bundle,
+  });
+}
