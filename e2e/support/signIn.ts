@@ -1,0 +1,17 @@
+import {type Page, expect} from '@playwright/test';
+
+/** From the sign-in screen. */
+export async function askForCode(page: Page, email: string) {
+  await page.getByRole('textbox', {name: /e-?mail/i}).fill(email);
+  await page.getByRole('button', {name: /send.*code|continue/i}).click();
+}
+
+export async function enterCode(page: Page, code: string) {
+  await page.getByRole('textbox', {name: /code/i}).fill(code);
+}
+
+export async function expectSignedIn(page: Page) {
+  await expect(page.getByRole('tab', {name: /^Chats/})).toBeVisible({
+    timeout: 30_000,
+  });
+}
