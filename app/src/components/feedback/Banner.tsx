@@ -1,0 +1,49 @@
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Button} from 'src/components/buttons/Button';
+import {Text} from 'src/components/text/Text';
+import {colors, radii, sizes, spacing} from 'src/theme';
+
+type Props = {
+  message: string;
+  tone?: 'warning' | 'danger';
+  action?: {label: string; onPress: () => void};
+  /** Rounds the corners, for a banner among a form's fields. */
+  inset?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Banner({
+  message,
+  tone = 'warning',
+  action,
+  inset,
+  style,
+}: Props) {
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, styles[tone], inset && styles.inset, style]}>
+      <View style={[styles.dot, {backgroundColor: colors[tone]}]} />
+      <Text variant="captionStrong" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button compact {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  warning: {backgroundColor: colors.notice},
+  danger: {backgroundColor: colors.dangerTint},
+  inset: {paddingVertical: spacing.md, borderRadius: radii.field},
+  dot: {width: sizes.dot, height: sizes.dot, borderRadius: radii.round},
+  message: {flex: 1},
+});

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Touchable} from 'src/components/buttons/Touchable';
+import {borders, colors, radii, spacing} from 'src/theme';
+
+type Props = {
+  children: ReactNode;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Card({children, onPress, style}: Props) {
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={[styles.card, style]}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={[styles.card, style]}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderWidth: borders.thin,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,64 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from 'src/components/text/Icon';
+import {Text} from 'src/components/text/Text';
+import {avatarTones, radii, sizes} from 'src/theme';
+
+import {initialsOf} from './initials';
+
+const INITIALS_SHARE = 0.38;
+const ICON_SHARE = 0.55;
+
+type Props = {
+  /** Chooses the colour, so a person keeps theirs through a change of name. */
+  id: string;
+  name: string;
+  size?: keyof typeof sizes.avatar;
+  /** Drawn in place of the initials, as for a group. */
+  icon?: IconName;
+};
+
+export function Avatar({id, name, size = 'md', icon}: Props) {
+  const {fill, ink} = toneOf(id);
+  const side = sizes.avatar[size];
+  const initials = icon ? '' : initialsOf(name);
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.circle,
+        {width: side, height: side, backgroundColor: fill},
+      ]}>
+      {initials ? (
+        <Text
+          variant="heading"
+          allowFontScaling={false}
+          style={{
+            color: ink,
+            fontSize: side * INITIALS_SHARE,
+            lineHeight: side,
+          }}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon
+          name={icon ?? 'account'}
+          style={{color: ink, fontSize: side * ICON_SHARE}}
+        />
+      )}
+    </View>
+  );
+}
+
+function toneOf(id: string) {
+  const sum = [...id].reduce((total, part) => total + part.charCodeAt(0), 0);
+  return avatarTones[sum % avatarTones.length] ?? avatarTones[0];
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.round,
+  },
+});

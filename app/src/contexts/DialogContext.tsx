@@ -1,0 +1,43 @@
+import {type PropsWithChildren, createContext, useMemo, useState} from 'react';
+import {
+  ConfirmDialog,
+  type Question,
+} from 'src/components/overlays/ConfirmDialog';
+
+import {useProvided} from './useProvided';
+
+type Asked = {question: Question; resolve: (confirmed: boolean) => void};
+
+const DialogContext = createContext<{
+  confirm: (question: Question) => Promise<boolean>;
+} | null>(null);
+
+export const useDialog = () => useProvided(DialogContext);
+
+export function DialogProvider({children}: PropsWithChildren) {
+  const [[current], setWaiting] = useState<Asked[]>([]);
+  const controls = useMemo(
+    () => ({
+      confirm: (question: Question) =>
+        new Promise<boolean>(resolve =>
+          setWaiting(waiting => [...waiting, {question, resolve}]),
+        ),
+    }),
+    [],
+  );
+
+  return (
+    <DialogContext value={controls}>
+      {children}
+      {current && (
+        <ConfirmDialog
+          {...current.question}
+          onAnswer={confirmed => {
+            setWaiting(waiting => waiting.filter(asked => asked !== current));
+            current.resolve(confirmed);
+          }}
+        />
+      )}
+    </DialogContext>
+  );
+}

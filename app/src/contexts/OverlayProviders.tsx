@@ -1,0 +1,20 @@
+import type {PropsWithChildren} from 'react';
+import {PaperProvider} from 'react-native-paper';
+import {paperTheme} from 'src/theme';
+
+import {DialogProvider} from './DialogContext';
+import {SheetProvider} from './SheetContext';
+import {ToastProvider} from './ToastContext';
+
+/** Goes inside the gesture, safe-area, keyboard and store providers, which a sheet's content uses. */
+export function OverlayProviders({children}: PropsWithChildren) {
+  return (
+    <PaperProvider theme={paperTheme}>
+      <ToastProvider>
+        <DialogProvider>
+          <SheetProvider>{children}</SheetProvider>
+        </DialogProvider>
+      </ToastProvider>
+    </PaperProvider>
+  );
+}

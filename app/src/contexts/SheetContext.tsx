@@ -1,0 +1,36 @@
+import {type PropsWithChildren, createContext, useMemo, useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {Sheet, type SheetRequest} from 'src/components/overlays/Sheet';
+
+import {useProvided} from './useProvided';
+
+type Controls = {open: (request: SheetRequest) => void; close: () => void};
+
+const SheetContext = createContext<Controls | null>(null);
+
+export const useSheet = () => useProvided(SheetContext);
+
+export function SheetProvider({children}: PropsWithChildren) {
+  const [{request, key}, setSheet] = useState<{
+    request?: SheetRequest;
+    key: number;
+  }>({key: 0});
+  const controls = useMemo<Controls>(() => {
+    const replace = (next?: SheetRequest) => {
+      Keyboard.dismiss();
+      setSheet(last => ({request: next, key: last.key + 1}));
+    };
+    return {open: replace, close: () => replace()};
+  }, []);
+
+  return (
+    <SheetContext value={controls}>
+      <View aria-hidden={!!request} collapsable={false} style={styles.beneath}>
+        {children}
+      </View>
+      {request && <Sheet key={key} {...request} onClose={controls.close} />}
+    </SheetContext>
+  );
+}
+
+const styles = StyleSheet.create({beneath: {flex: 1}});

@@ -1,0 +1,7 @@
+import {type Context, use} from 'react';
+
+export function useProvided<Value>(context: Context<Value | null>) {
+  const value = use(context);
+  if (value === null) throw new Error('Used outside its provider');
+  return value;
+}

@@ -1,0 +1,77 @@
+import NativePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {format} from 'date-fns';
+import {Platform, Pressable, StyleSheet, Text} from 'react-native';
+import {colors, opacities, sizes, typography} from 'src/theme';
+
+export type DateTimePickerProps = {
+  label: string;
+  value: Date | null;
+  onChange: (value: Date | null) => void;
+  earliest?: Date;
+};
+
+export function DateTimePicker({
+  label,
+  value,
+  onChange,
+  earliest,
+}: DateTimePickerProps) {
+  if (Platform.OS === 'ios' && value) {
+    return (
+      <NativePicker
+        accessibilityLabel={label}
+        mode="datetime"
+        display="compact"
+        themeVariant="light"
+        accentColor={colors.accent}
+        value={value}
+        minimumDate={earliest}
+        onValueChange={(_, date) => onChange(date)}
+        style={styles.compact}
+      />
+    );
+  }
+
+  // iOS cannot draw its picker without a value. Android asks for the day and the time in turn.
+  const open = () => {
+    const start = value ?? earliest ?? new Date();
+    if (Platform.OS === 'ios') return onChange(start);
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: start,
+      minimumDate: earliest,
+      onValueChange: (_, day) =>
+        DateTimePickerAndroid.open({
+          mode: 'time',
+          value: day,
+          onValueChange: (__, moment) => onChange(moment),
+        }),
+    });
+  };
+  const shown = value
+    ? format(value, 'EEE d MMM yyyy, p')
+    : 'Choose a date and time';
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${shown}`}
+      onPress={open}
+      style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+      <Text
+        style={[
+          typography.input,
+          {color: value ? colors.text : colors.placeholder},
+        ]}>
+        {shown}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: {alignSelf: 'flex-start'},
+  target: {minHeight: sizes.touch, justifyContent: 'center'},
+  pressed: {opacity: opacities.pressed},
+});
