@@ -22,7 +22,7 @@ function appSources() {
       .sort()
       .map(name => `app/${name}`),
     settings: Object.entries(process.env)
-      .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+      .filter(([name]) => /^(APP|EXPO_PUBLIC)_/.test(name))
       .sort(),
   };
 }
