@@ -1,0 +1,45 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+import type {Role} from '@staffroom/protocol';
+import type {ComponentType, FunctionComponent} from 'react';
+
+export type TabName = 'Chats' | 'Tasks';
+
+/** Each feature's `routes.tsx` adds its pushed screens here, by declaration merging. */
+export interface ScreenParams {
+  Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+}
+
+export type RootParamList = {[Name in keyof ScreenParams]: ScreenParams[Name]};
+
+export type ScreenProps<Name extends keyof RootParamList> = StackScreenProps<
+  RootParamList,
+  Name
+>;
+
+export interface TabRoute {
+  name: TabName;
+  /** The web address, under /app/. */
+  path: string;
+  /** An Ionicons name that also has an `-outline` form. */
+  icon: 'chatbubbles' | 'checkbox' | 'home' | 'calendar' | 'trophy';
+  /** Drawn under the shared header, which takes the tab's name as its title. */
+  component: ComponentType;
+  /** A hook giving the count on the tab; zero shows none. */
+  useBadge?: () => number;
+}
+
+/** A full-screen push, which draws its own header. */
+export interface ScreenRoute<Name extends keyof RootParamList> {
+  /** The web address, under /app/, such as `tasks/:taskId`. Other params go in its query. */
+  path: string;
+  /** For the browser's tab and history. */
+  title: string;
+  leastRole?: Role;
+  component: FunctionComponent<ScreenProps<Name>>;
+}
+
+export interface FeatureRoutes {
+  tab?: TabRoute;
+  screens: {[Name in keyof RootParamList]?: ScreenRoute<Name>};
+}

@@ -1,0 +1,76 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+import type {User} from '@staffroom/protocol';
+
+export interface AuthState {
+  status: 'starting' | 'signedOut' | 'signedIn';
+  user: User | null;
+  serverUrl: string | null;
+  /** Why the sign-in screen is showing, when the person did not ask for it. */
+  notice: string | null;
+}
+
+const initialState: AuthState = {
+  status: 'starting',
+  user: null,
+  serverUrl: null,
+  notice: null,
+};
+
+function leave(state: AuthState, notice: string | null) {
+  state.status = 'signedOut';
+  state.user = null;
+  state.notice = notice;
+}
+
+export const authSlice = createSlice({
+  name: 'auth',
+  initialState,
+  reducers: {
+    /** The stored state has been read. Signing in at launch needs neither network nor keychain. */
+    started(state, {payload: fixedServerUrl}: PayloadAction<string | null>) {
+      state.status = state.user ? 'signedIn' : 'signedOut';
+      state.serverUrl = fixedServerUrl ?? state.serverUrl;
+    },
+    serverChosen(state, {payload: serverUrl}: PayloadAction<string>) {
+      state.serverUrl = serverUrl;
+    },
+    signedIn(state, {payload: user}: PayloadAction<User>) {
+      state.status = 'signedIn';
+      state.user = user;
+      state.notice = null;
+    },
+    /** By choice, or because the account was deactivated. Every slice wipes itself. */
+    signedOut(state, {payload: notice}: PayloadAction<string | undefined>) {
+      leave(state, notice ?? null);
+    },
+    /** Unsent items wait for the same person to sign in again. */
+    sessionExpired(state) {
+      leave(state, 'You were signed out. Sign in again to carry on.');
+    },
+    ownRecordChanged(state, {payload: user}: PayloadAction<User>) {
+      state.user = user;
+    },
+  },
+  selectors: {
+    selectAuthStatus: state => state.status,
+    selectUser: state => state.user,
+    selectServerUrl: state => state.serverUrl,
+    selectSignInNotice: state => state.notice,
+  },
+});
+
+export const {
+  started,
+  serverChosen,
+  signedIn,
+  signedOut,
+  sessionExpired,
+  ownRecordChanged,
+} = authSlice.actions;
+
+export const {
+  selectAuthStatus,
+  selectUser,
+  selectServerUrl,
+  selectSignInNotice,
+} = authSlice.selectors;

@@ -1,0 +1,31 @@
+import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
+
+import {api} from './api';
+import {ownRecordChanged, sessionExpired, signedOut} from './authSlice';
+import {selectPeopleById} from './live/peopleSlice';
+import type {rootReducer} from './rootReducer';
+
+type State = ReturnType<typeof rootReducer>;
+
+export const sessionListener = createListenerMiddleware<State>();
+
+sessionListener.startListening({
+  matcher: isAnyOf(signedOut, sessionExpired),
+  effect(_, {dispatch}) {
+    dispatch(api.util.resetApiState());
+  },
+});
+
+const selectOwnRecord = (state: State) =>
+  state.auth.user && selectPeopleById(state)[state.auth.user.id];
+
+// A change of one's own name or role arrives like any colleague's.
+sessionListener.startListening({
+  predicate: (_, state, before) =>
+    selectPeopleById(state) !== selectPeopleById(before) &&
+    selectOwnRecord(state) !== selectOwnRecord(before),
+  effect(_, {dispatch, getState}) {
+    const user = selectOwnRecord(getState());
+    if (user) dispatch(ownRecordChanged(user));
+  },
+});

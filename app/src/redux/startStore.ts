@@ -1,0 +1,45 @@
+import {NOT_AUTHORISED_MESSAGE} from '@staffroom/protocol';
+import {persistStore} from 'redux-persist';
+import {bindApiClient} from 'src/apis/client';
+import {watchForeground} from 'src/device/foreground';
+import {watchNetwork} from 'src/device/network';
+import {fixedServerUrl} from 'src/device/serverUrl';
+
+import {api} from './api';
+import {
+  selectServerUrl,
+  selectUser,
+  sessionExpired,
+  signedOut,
+  started,
+} from './authSlice';
+import {startLive} from './live';
+import {createStore} from './store';
+
+/** The app's store, joined to storage, the server and the device. */
+export function startStore() {
+  const store = createStore();
+  const {dispatch, getState} = store;
+
+  bindApiClient({
+    serverUrl: () => selectServerUrl(getState()) ?? '',
+    onSignedOut(reason) {
+      if (!selectUser(getState())) return;
+      dispatch(
+        reason === 'expired'
+          ? sessionExpired()
+          : signedOut(NOT_AUTHORISED_MESSAGE),
+      );
+    },
+  });
+
+  const {onOnline, onOffline, onFocus, onFocusLost} = api.internalActions;
+  watchNetwork(isConnected => dispatch(isConnected ? onOnline() : onOffline()));
+  watchForeground(isInFront => dispatch(isInFront ? onFocus() : onFocusLost()));
+
+  persistStore(store, null, () => {
+    dispatch(started(fixedServerUrl));
+    startLive(store);
+  });
+  return store;
+}
