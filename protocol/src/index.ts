@@ -11,5 +11,8 @@ export * from './health';
 export * from './limits';
 export * from './roles';
 export * from './sync';
+export * from './tasks/endpoints';
+export * from './tasks/task';
+export * from './tasks/transitions';
 export * from './text';
 export * from './users';
