@@ -31,6 +31,7 @@ export const colors = {
   danger: '#D02C1E',
   dangerText: '#BF1622',
   dangerTint: '#FDECEE',
+  dangerWash: '#FFF9F9',
   infoText: '#2F4BA6',
   infoTint: '#E6EBFF',
 

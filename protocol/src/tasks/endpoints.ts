@@ -21,6 +21,12 @@ const taskFilterSchema = z.object({
 });
 export type TaskFilter = z.infer<typeof taskFilterSchema>;
 
+const taskPageSchema = pageOf(taskSchema).extend({
+  /** How many tasks wait for the caller's answer, whatever the filter. */
+  awaitingYou: z.number(),
+});
+export type TaskPage = z.infer<typeof taskPageSchema>;
+
 /** The 409 of an action brings the task as it now stands. */
 export const taskConflictSchema = z.object({task: taskSchema});
 
@@ -39,7 +45,7 @@ export const taskEndpoints = {
     summary: 'Tasks, soonest due first. All staff may read the team view',
     access: 'employee',
     query: pageQuery.extend(taskFilterSchema.shape),
-    reply: pageOf(taskSchema),
+    reply: taskPageSchema,
   },
   get: {
     method: 'GET',

@@ -1,12 +1,36 @@
 import type {FeatureRoutes} from 'src/navigation/types';
 
+import {TaskDetailScreen} from './TaskDetailScreen';
+import {TaskEditorScreen} from './TaskEditorScreen';
+import {TasksScreen} from './TasksScreen';
+import {useAwaitingCount} from './hooks/useAwaitingCount';
+
 declare module 'src/navigation/types' {
   interface ScreenParams {
     TaskDetail: {taskId: string};
+    TaskEditor: undefined;
   }
 }
 
 export const tasksRoutes: FeatureRoutes = {
-  tab: {name: 'Tasks', path: 'tasks', icon: 'checkbox', component: () => null},
-  screens: {},
+  tab: {
+    name: 'Tasks',
+    path: 'tasks',
+    icon: 'checkbox',
+    component: TasksScreen,
+    useBadge: useAwaitingCount,
+  },
+  screens: {
+    TaskEditor: {
+      path: 'tasks/new',
+      title: 'New task',
+      leastRole: 'manager',
+      component: TaskEditorScreen,
+    },
+    TaskDetail: {
+      path: 'tasks/:taskId',
+      title: 'Task',
+      component: TaskDetailScreen,
+    },
+  },
 };

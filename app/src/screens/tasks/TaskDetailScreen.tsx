@@ -1,0 +1,65 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {failureOf} from 'src/apis/ApiError';
+import {Screen} from 'src/components/layout/Screen';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {ListState} from 'src/components/lists/ListState';
+import {useIsOffline} from 'src/hooks/requests/useIsOffline';
+import {useNow} from 'src/hooks/ui/useNow';
+import type {ScreenProps} from 'src/navigation/types';
+import {useAppSelector} from 'src/redux/hooks';
+import {selectTask, tasksApi} from 'src/redux/tasksApi';
+import {spacing} from 'src/theme';
+
+import {TaskActions} from './components/TaskActions';
+import {TaskHistory} from './components/TaskHistory';
+import {TaskSummary} from './components/TaskSummary';
+
+export function TaskDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TaskDetail'>) {
+  const {taskId} = route.params;
+  const {error, isFetching, refetch} = tasksApi.useTaskQuery(taskId);
+  const task = useAppSelector(state => selectTask(state, taskId));
+  const offline = useIsOffline();
+  const now = useNow();
+  const failure = error && failureOf(error);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Task" onBack={() => navigation.goBack()} />
+      {task ? (
+        <>
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.content}>
+            <TaskSummary task={task} now={now} />
+            <TaskHistory taskId={taskId} now={now} />
+          </ScrollView>
+          <TaskActions key={taskId} task={task} />
+        </>
+      ) : (
+        <ListState
+          loading={isFetching}
+          offline={offline}
+          error={failure?.code === 'not_found' ? undefined : failure?.message}
+          onRetry={() => void refetch()}
+          empty={{
+            icon: 'clipboard-remove-outline',
+            title: 'No such task',
+            message: 'The link may be incomplete. Go back and look under Team.',
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {flex: 1},
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xl,
+  },
+});
