@@ -1,6 +1,13 @@
-import {type PropsWithChildren, createContext, useMemo, useState} from 'react';
+import {
+  type PropsWithChildren,
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Sheet, type SheetRequest} from 'src/components/overlays/Sheet';
+import {navigationRef} from 'src/navigation/navigationRef';
 
 import {useProvided} from './useProvided';
 
@@ -22,6 +29,16 @@ export function SheetProvider({children}: PropsWithChildren) {
     };
     return {open: replace, close: () => replace()};
   }, []);
+
+  // A sheet belongs to the screen that opened it, so it goes with that screen, as at sign-out.
+  useEffect(() => {
+    if (!request) return;
+    const currentScreen = () => navigationRef.current?.getCurrentRoute()?.key;
+    const opener = currentScreen();
+    return navigationRef.addListener('state', () => {
+      if (currentScreen() !== opener) controls.close();
+    });
+  }, [request, controls]);
 
   return (
     <SheetContext value={controls}>

@@ -14,10 +14,6 @@ import {failureOf} from 'src/apis/ApiError';
 import {api, byCursor, call} from './api';
 import type {RootState} from './store';
 
-// A change that names its task refreshes every list, as the task may have joined or left any.
-const LISTS = {type: 'tasks', id: 'lists'} as const;
-const tagOf = (id: string) => ({type: 'tasks', id}) as const;
-
 export const tasksApi = api.injectEndpoints({
   endpoints: build => ({
     tasks: build.infiniteQuery<TaskPage, TaskFilter, string | null>({
@@ -26,11 +22,11 @@ export const tasksApi = api.injectEndpoints({
         call(taskEndpoints.list, {
           query: {...queryArg, cursor: pageParam ?? undefined},
         }),
-      providesTags: [LISTS],
+      providesTags: ['tasks'],
     }),
     task: build.query<Task, string>({
       query: id => call(taskEndpoints.get, {params: {id}}),
-      providesTags: (_task, _error, id) => [tagOf(id)],
+      providesTags: ['tasks'],
     }),
     taskHistory: build.infiniteQuery<Page<TaskEvent>, string, string | null>({
       infiniteQueryOptions: byCursor,
@@ -39,11 +35,11 @@ export const tasksApi = api.injectEndpoints({
           params: {id},
           query: {cursor: pageParam ?? undefined},
         }),
-      providesTags: (_pages, _error, id) => [tagOf(id)],
+      providesTags: ['tasks'],
     }),
     createTask: build.mutation<Task, {input: TaskInput; key: string}>({
       query: ({input, key}) => call(taskEndpoints.create, {body: input}, key),
-      invalidatesTags: task => (task ? [LISTS] : []),
+      invalidatesTags: task => (task ? ['tasks'] : []),
     }),
     actOnTask: build.mutation<
       Task,
@@ -52,8 +48,8 @@ export const tasksApi = api.injectEndpoints({
       query: ({id, command, key}) =>
         call(taskEndpoints.act, {params: {id}, body: command}, key),
       // Invalidating drops the copies that are not on screen, so a lost connection must not.
-      invalidatesTags: (task, error, {id}) =>
-        task || error?.code === 'conflict' ? [LISTS, tagOf(id)] : [],
+      invalidatesTags: (task, error) =>
+        task || error?.code === 'conflict' ? ['tasks'] : [],
     }),
   }),
 });
