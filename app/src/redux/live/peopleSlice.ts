@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import {type User, foldText} from '@staffroom/protocol';
 
-import {framesReceived} from './actions';
+import {cacheRestored, framesReceived, isSessionEnd} from './actions';
 
 export type PeopleState = Record<string, User>;
 
@@ -34,7 +34,11 @@ export const peopleSlice = createSlice({
         }
       }
       return people;
-    }),
+    })
+    .addCase(cacheRestored, (people, {payload}) => {
+      payload.people.forEach(user => keepNewer(people, user));
+    })
+    .addMatcher(isSessionEnd, () => initialState),
 });
 
 export const {peopleReceived} = peopleSlice.actions;

@@ -1,0 +1,15 @@
+import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
+
+import {chatSlice} from './chatSlice';
+import {outboxSlice} from './outboxSlice';
+import {peopleSlice} from './peopleSlice';
+import {syncSlice} from './syncSlice';
+
+export const liveReducers = {
+  people: peopleSlice.reducer,
+  chat: chatSlice.reducer,
+  outbox: outboxSlice.reducer,
+  sync: syncSlice.reducer,
+};
+
+export type LiveState = StateFromReducersMapObject<typeof liveReducers>;
