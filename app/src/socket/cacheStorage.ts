@@ -26,7 +26,10 @@ const prefixFor = (userId: string) => `${CACHE_ROOT}${userId}/v${FORMAT}/`;
 /** Removes every cache on the device, other than the current one of `keptUserId`. */
 export async function wipeCaches({storage}: Ports, keptUserId?: string) {
   const keys = await keysUnder(storage, CACHE_ROOT);
-  await removeKeys(storage, keys.filter(key => !keptUserId || !key.startsWith(prefixFor(keptUserId))));
+  await removeKeys(
+    storage,
+    keys.filter(key => !keptUserId || !key.startsWith(prefixFor(keptUserId))),
+  );
 }
 
 /**
@@ -37,18 +40,29 @@ export async function wipeCaches({storage}: Ports, keptUserId?: string) {
 export function cacheStorage({storage, newId}: Ports, userId: string) {
   const manifestKey = `${prefixFor(userId)}manifest`;
   const piecePrefix = `${prefixFor(userId)}piece/`;
-  const written = new Map<string, {json: string; bytes: number; stamp: string}>();
+  const written = new Map<
+    string,
+    {json: string; bytes: number; stamp: string}
+  >();
   const byteLength = (json: string) => new TextEncoder().encode(json).length;
 
   async function read() {
-    const manifest = manifestSchema.safeParse(parseJson(await storage.getItem(manifestKey))).data;
+    const manifest = manifestSchema.safeParse(
+      parseJson(await storage.getItem(manifestKey)),
+    ).data;
     const values = new Map<string, unknown>();
     await Promise.all(
       (await keysUnder(storage, piecePrefix)).map(async key => {
         const name = key.slice(piecePrefix.length);
-        const piece = storedPieceSchema.safeParse(parseJson(await storage.getItem(key))).data;
+        const piece = storedPieceSchema.safeParse(
+          parseJson(await storage.getItem(key)),
+        ).data;
         const json = piece ? JSON.stringify(piece.value) : '';
-        written.set(name, {json, bytes: byteLength(json), stamp: piece?.stamp ?? ''});
+        written.set(name, {
+          json,
+          bytes: byteLength(json),
+          stamp: piece?.stamp ?? '',
+        });
         if (piece) {
           values.set(name, piece.value);
         }
@@ -56,7 +70,8 @@ export function cacheStorage({storage, newId}: Ports, userId: string) {
     );
     const stamps = Object.entries(manifest?.stamps ?? {});
     const intact =
-      stamps.length === written.size && stamps.every(([name, stamp]) => written.get(name)?.stamp === stamp);
+      stamps.length === written.size &&
+      stamps.every(([name, stamp]) => written.get(name)?.stamp === stamp);
     return {values, cursor: intact ? (manifest?.cursor ?? null) : null};
   }
 
@@ -79,13 +94,18 @@ export function cacheStorage({storage, newId}: Ports, userId: string) {
     for (const [name, piece] of kept) {
       if (written.get(name)?.json !== piece.json) {
         const stamp = newId();
-        await storage.setItem(piecePrefix + name, `{"stamp":"${stamp}","value":${piece.json}}`);
+        await storage.setItem(
+          piecePrefix + name,
+          `{"stamp":"${stamp}","value":${piece.json}}`,
+        );
         written.set(name, {...piece, stamp});
       }
     }
     const manifest: z.infer<typeof manifestSchema> = {
       cursor: kept.size === pieces.length ? cursor : null,
-      stamps: Object.fromEntries([...written].map(([name, {stamp}]) => [name, stamp])),
+      stamps: Object.fromEntries(
+        [...written].map(([name, {stamp}]) => [name, stamp]),
+      ),
     };
     await storage.setItem(manifestKey, JSON.stringify(manifest));
   }

@@ -42,7 +42,7 @@ export function createCatchUp(ports: Ports, events: CatchUpEvents) {
       if (run === thisRun) {
         run = null;
         owed = true;
-        nextTry.set(backoffMs(failures++), pageThrough);
+        nextTry.set(backoffMs(failures++), () => void pageThrough());
         events.onFailed();
       }
     }

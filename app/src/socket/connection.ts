@@ -39,7 +39,12 @@ export function createConnection(ports: Ports, events: ConnectionEvents) {
 
   async function connect() {
     hangUp();
-    const attempt: Attempt = {token: null, socket: null, ready: false, received: 0};
+    const attempt: Attempt = {
+      token: null,
+      socket: null,
+      ready: false,
+      received: 0,
+    };
     current = attempt;
     deadline.set(TIMING.readyWithinMs, () => fail(attempt));
     try {
@@ -71,7 +76,10 @@ export function createConnection(ports: Ports, events: ConnectionEvents) {
     } else if (frame?.type === 'pong') {
       attempt.received = frame.sent + 1;
       heardBack();
-      events.onHeartbeat({cursor: frame.cursor, intact: frame.sent === receivedBefore});
+      events.onHeartbeat({
+        cursor: frame.cursor,
+        intact: frame.sent === receivedBefore,
+      });
     } else if (frame) {
       events.onFrame(frame);
     }
@@ -96,7 +104,7 @@ export function createConnection(ports: Ports, events: ConnectionEvents) {
       return;
     }
     hangUp();
-    nextAttempt.set(backoffMs(failures++), connect);
+    nextAttempt.set(backoffMs(failures++), () => void connect());
     if (attempt.ready) {
       events.onLost();
     }
@@ -140,7 +148,7 @@ export function createConnection(ports: Ports, events: ConnectionEvents) {
     send,
     probe,
     /** Connects now instead of waiting out the backoff, or checks a socket that looks open. */
-    wake() {
+    wake: () => {
       if (current?.ready) {
         probe();
       } else if (!stopped) {

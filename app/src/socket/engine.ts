@@ -1,4 +1,9 @@
-import {type ServerFrame, type SyncPage, type Topic, topicSchema} from '@staffroom/protocol';
+import {
+  type ServerFrame,
+  type SyncPage,
+  type Topic,
+  topicSchema,
+} from '@staffroom/protocol';
 
 import {createCatchUp} from './catchUp';
 import {createConnection} from './connection';
@@ -8,7 +13,8 @@ import type {Ports} from './ports';
 import type {InTurn} from './storage';
 import {TIMING, createAlarm} from './timing';
 
-export type ConnectionStatus = 'connecting' | 'catchingUp' | 'online' | 'unreachable';
+export type ConnectionStatus =
+  'connecting' | 'catchingUp' | 'online' | 'unreachable';
 
 /** A live frame or a catch-up page. Only a page and a heartbeat bring a cursor. */
 export interface Delivery {
@@ -22,9 +28,9 @@ export type FrameSource = 'live' | 'catchUp';
 interface EngineOptions {
   userId: string;
   inTurn: InTurn;
-  cursor(): string | null;
+  cursor: () => string | null;
   onDelivery(delivery: Delivery, source: FrameSource): void;
-  onOutbox(items: OutboxItem[]): void;
+  onOutbox: (items: OutboxItem[]) => void;
   onStatus(status: ConnectionStatus): void;
   onStale(topics: Topic[]): void;
 }
@@ -60,7 +66,8 @@ export function createEngine(ports: Ports, options: EngineOptions) {
 
   const catchUp = createCatchUp(ports, {
     cursor: options.cursor,
-    onPage: ({frames, reset, cursor}) => deliver({frames, reset, cursor}, 'catchUp'),
+    onPage: ({frames, reset, cursor}) =>
+      deliver({frames, reset, cursor}, 'catchUp'),
     onCaughtUp: () => options.onStatus('online'),
     onFailed: () => options.onStatus('unreachable'),
   });
@@ -80,7 +87,10 @@ export function createEngine(ports: Ports, options: EngineOptions) {
       outbox.settle(frame);
       if (frame.type === 'changed') {
         markStale([frame.topic]);
-      } else if (frame.type === 'sync' || (frame.type === 'message.ack' && !frame.message)) {
+      } else if (
+        frame.type === 'sync' ||
+        (frame.type === 'message.ack' && !frame.message)
+      ) {
         catchUp.request();
       }
     }

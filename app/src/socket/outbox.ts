@@ -10,7 +10,7 @@ interface OutboxOptions {
   userId: string;
   inTurn: InTurn;
   send(frame: ClientFrame): boolean;
-  onUnanswered(): void;
+  onUnanswered: () => void;
   onChange(items: OutboxItem[]): void;
 }
 
@@ -47,7 +47,8 @@ export function createOutbox(ports: Ports, options: OutboxOptions) {
   }
 
   // If this write fails, the item is sent again after a restart and gets the same answer.
-  const storeOutcome = (write: () => Promise<void>) => void inTurn(write).catch(() => undefined);
+  const storeOutcome = (write: () => Promise<void>) =>
+    void inTurn(write).catch(() => undefined);
 
   function settle(frame: ServerFrame) {
     const outcome = outcomeOf(frame, userId);

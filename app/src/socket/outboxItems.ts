@@ -1,9 +1,13 @@
-import {type ClientFrame, type ServerFrame} from '@staffroom/protocol';
+import type {ClientFrame, ServerFrame} from '@staffroom/protocol';
 import {z} from 'zod';
 
 /** What can be queued. Stored items outlive app updates, so a kind is only ever widened. */
 const intentSchema = z.discriminatedUnion('kind', [
-  z.object({kind: z.literal('text'), conversationId: z.string(), text: z.string()}),
+  z.object({
+    kind: z.literal('text'),
+    conversationId: z.string(),
+    text: z.string(),
+  }),
 ]);
 export type Intent = z.infer<typeof intentSchema>;
 
@@ -18,17 +22,12 @@ export const outboxItemSchema = z.object({
 });
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 
-export function frameFor({clientId, intent}: OutboxItem): ClientFrame {
-  switch (intent.kind) {
-    case 'text':
-      return {
-        type: 'message.send',
-        clientId,
-        conversationId: intent.conversationId,
-        text: intent.text,
-      };
-  }
-}
+export const frameFor = ({clientId, intent}: OutboxItem): ClientFrame => ({
+  type: 'message.send',
+  clientId,
+  conversationId: intent.conversationId,
+  text: intent.text,
+});
 
 type Outcome = {clientId: string} & (
   | {is: 'delivered'}

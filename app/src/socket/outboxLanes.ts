@@ -55,9 +55,11 @@ export function createLanes(schedule: Schedule, events: LaneEvents) {
     },
     postpone(item: OutboxItem, forMs: number | undefined) {
       const flight = flightOf(item);
-      flight?.resend.set(forMs ?? backoffMs(flight.postponements++), () => fly(flight));
+      flight?.resend.set(forMs ?? backoffMs(flight.postponements++), () =>
+        fly(flight),
+      );
     },
-    releaseAll() {
+    releaseAll: () => {
       flights.forEach(flight => release(flight.item));
     },
   };

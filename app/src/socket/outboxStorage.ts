@@ -12,14 +12,17 @@ export function outboxStorage(storage: KeyValueStorage, userId: string) {
     async readAll() {
       const keys = await keysUnder(storage, itemPrefix);
       const values = await Promise.all(keys.map(key => storage.getItem(key)));
-      return values.flatMap(value => outboxItemSchema.safeParse(parseJson(value)).data ?? []);
+      return values.flatMap(
+        value => outboxItemSchema.safeParse(parseJson(value)).data ?? [],
+      );
     },
     async nextOrder() {
       const order = (Number(await storage.getItem(counterKey)) || 0) + 1;
       await storage.setItem(counterKey, String(order));
       return order;
     },
-    write: (item: OutboxItem) => storage.setItem(itemPrefix + item.clientId, JSON.stringify(item)),
+    write: (item: OutboxItem) =>
+      storage.setItem(itemPrefix + item.clientId, JSON.stringify(item)),
     remove: (clientId: string) => storage.removeItem(itemPrefix + clientId),
     wipe: async () => removeKeys(storage, await keysUnder(storage, root)),
   };

@@ -28,5 +28,5 @@ export interface Ports {
   storage: KeyValueStorage;
   schedule: Schedule;
   now(): Date;
-  newId(): string;
+  newId: () => string;
 }

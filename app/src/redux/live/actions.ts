@@ -15,6 +15,8 @@ export interface Cache {
   messagesAfterId: number;
 }
 
-export const cacheRestored = createAction<Cache & {viewerId: string}>('live/cacheRestored');
+export const cacheRestored = createAction<Cache & {viewerId: string}>(
+  'live/cacheRestored',
+);
 
 export const isSessionEnd = isAnyOf(signedOut, sessionExpired);

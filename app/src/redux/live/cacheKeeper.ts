@@ -8,7 +8,11 @@ import {cacheRestored} from './actions';
 import {fromPieces, toPieces} from './cachePieces';
 import type {LiveState} from './reducers';
 
-const cachedParts = ({people, chat, sync}: LiveState) => [people, chat.threads, sync.cursor];
+const cachedParts = ({people, chat, sync}: LiveState) => [
+  people,
+  chat.threads,
+  sync.cursor,
+];
 
 /** Restores one user's cached records into the store, then keeps storage up with it. */
 export function keepCache(
@@ -23,7 +27,11 @@ export function keepCache(
   let stopped = false;
 
   const isBehind = () =>
-    isRestored && !stopped && cachedParts(store.getState()).some((part, index) => part !== savedParts[index]);
+    isRestored &&
+    !stopped &&
+    cachedParts(store.getState()).some(
+      (part, index) => part !== savedParts[index],
+    );
 
   const save = () =>
     inTurn(async () => {
@@ -40,7 +48,9 @@ export function keepCache(
       .then(stored.read)
       .catch(() => ({values: new Map<string, unknown>(), cursor: null}));
     if (!stopped) {
-      store.dispatch(cacheRestored({...fromPieces(values, cursor), viewerId: userId}));
+      store.dispatch(
+        cacheRestored({...fromPieces(values, cursor), viewerId: userId}),
+      );
       savedParts = cachedParts(store.getState());
       isRestored = true;
     }
@@ -48,7 +58,7 @@ export function keepCache(
 
   const unsubscribe = store.subscribe(() => {
     if (!nextSave.isSet() && isBehind()) {
-      nextSave.set(TIMING.saveCacheAfterMs, save);
+      nextSave.set(TIMING.saveCacheAfterMs, () => void save());
     }
   });
 

@@ -3,7 +3,12 @@ import type {Message} from '@staffroom/protocol';
 import type {OutboxItem} from 'src/socket/outboxItems';
 
 import type {LiveState} from './reducers';
-import {type ConversationDetails, type Thread, hasOlder, listedIds} from './thread';
+import {
+  type ConversationDetails,
+  type Thread,
+  hasOlder,
+  listedIds,
+} from './thread';
 
 /** A message as it is shown, whether the server has it yet or not. */
 export interface ChatEntry {
@@ -44,7 +49,10 @@ const sentEntry = weakMapMemoize(
 );
 
 const unsentEntry = weakMapMemoize(
-  ({clientId, intent, queuedAt, failure}: OutboxItem, viewerId: string): ChatEntry => ({
+  (
+    {clientId, intent, queuedAt, failure}: OutboxItem,
+    viewerId: string,
+  ): ChatEntry => ({
     key: keyOf(viewerId, clientId),
     clientId,
     id: null,
@@ -63,7 +71,12 @@ const sentEntries = weakMapMemoize((thread: Thread) =>
   }),
 );
 
-function entriesOf(thread: Thread | undefined, items: OutboxItem[], viewerId: string, id: string) {
+function entriesOf(
+  thread: Thread | undefined,
+  items: OutboxItem[],
+  viewerId: string,
+  id: string,
+) {
   const sent = thread ? sentEntries(thread) : [];
   const queued = items.filter(item => item.intent.conversationId === id);
   if (queued.length === 0) {
@@ -76,9 +89,10 @@ function entriesOf(thread: Thread | undefined, items: OutboxItem[], viewerId: st
 
 const selectThread = (state: LiveState, id: string) => state.chat.threads[id];
 const selectItems = (state: LiveState) => state.outbox.items;
-export const selectViewerId = (state: LiveState) => state.chat.viewerId;
+const selectViewerId = (state: LiveState) => state.chat.viewerId;
 
-export const selectConversation = (state: LiveState, id: string) => selectThread(state, id)?.conversation ?? null;
+export const selectConversation = (state: LiveState, id: string) =>
+  selectThread(state, id)?.conversation ?? null;
 
 export function selectHasOlder(state: LiveState, id: string) {
   const thread = selectThread(state, id);
@@ -115,3 +129,14 @@ export const selectChats = createSelector(
       })
       .sort((a, b) => Date.parse(b.activeAt) - Date.parse(a.activeAt)),
 );
+
+export const selectUnreadTotal = createSelector([selectChats], chats =>
+  chats.reduce((total, chat) => total + chat.unreadCount, 0),
+);
+
+export const selectDirectChat = (state: LiveState, colleagueId: string) =>
+  selectChats(state).find(
+    ({conversation}) =>
+      conversation.type === 'direct' &&
+      conversation.memberIds.includes(colleagueId),
+  )?.conversation;

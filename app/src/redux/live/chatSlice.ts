@@ -1,8 +1,20 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
-import type {Conversation, Message, Page, ServerFrame} from '@staffroom/protocol';
+import type {
+  Conversation,
+  Message,
+  Page,
+  ServerFrame,
+} from '@staffroom/protocol';
 
 import {cacheRestored, framesReceived, isSessionEnd} from './actions';
-import {type Thread, advanceReadMark, emptyThread, takeMessage, takeSummary, trim} from './thread';
+import {
+  type Thread,
+  advanceReadMark,
+  emptyThread,
+  takeMessage,
+  takeSummary,
+  trim,
+} from './thread';
 
 /** For each chat that is not on screen. */
 const MESSAGES_IN_MEMORY = 500;
@@ -31,7 +43,11 @@ const threadOf = (chat: ChatState, id: string) =>
 function applyFrame(chat: ChatState, frame: ServerFrame) {
   switch (frame.type) {
     case 'conversation.update':
-      return takeSummary(threadOf(chat, frame.conversation.id), chat.viewerId, frame.conversation);
+      return takeSummary(
+        threadOf(chat, frame.conversation.id),
+        chat.viewerId,
+        frame.conversation,
+      );
     case 'message.new':
     case 'message.ack':
       return frame.message && applyMessage(chat, frame.message);
@@ -41,7 +57,10 @@ function applyFrame(chat: ChatState, frame: ServerFrame) {
 function applyMessage(chat: ChatState, message: Message) {
   const thread = threadOf(chat, message.conversationId);
   takeMessage(thread, chat.viewerId, message);
-  if (chat.openId !== message.conversationId && Object.keys(thread.messages).length > MESSAGES_IN_MEMORY) {
+  if (
+    chat.openId !== message.conversationId &&
+    Object.keys(thread.messages).length > MESSAGES_IN_MEMORY
+  ) {
     trim(thread, MESSAGES_IN_MEMORY / 2);
   }
 }
@@ -58,18 +77,30 @@ export const chatSlice = createSlice({
   name: 'chat',
   initialState,
   reducers: {
-    conversationReceived(chat, {payload: conversation}: PayloadAction<Conversation>) {
+    conversationReceived(
+      chat,
+      {payload: conversation}: PayloadAction<Conversation>,
+    ) {
       applyFrame(chat, {type: 'conversation.update', conversation});
     },
     historyReceived(chat, {payload}: PayloadAction<HistoryReply>) {
       const {conversationId, generation, fromId, page} = payload;
       const thread = chat.threads[conversationId];
-      if (!thread || generation !== chat.generation || thread.completeAfterId > fromId) {
+      if (
+        !thread ||
+        generation !== chat.generation ||
+        thread.completeAfterId > fromId
+      ) {
         return;
       }
-      page.items.forEach(message => takeMessage(thread, chat.viewerId, message));
+      page.items.forEach(message =>
+        takeMessage(thread, chat.viewerId, message),
+      );
       const oldest = page.next === null ? undefined : page.items.at(-1);
-      thread.completeAfterId = Math.min(thread.completeAfterId, oldest ? Number(oldest.id) - 1 : 0);
+      thread.completeAfterId = Math.min(
+        thread.completeAfterId,
+        oldest ? Number(oldest.id) - 1 : 0,
+      );
     },
     chatOpened(chat, {payload: id}: PayloadAction<string>) {
       chat.openId = id;
@@ -80,10 +111,17 @@ export const chatSlice = createSlice({
       }
     },
     /** Clears the unread count on this device. */
-    messageSeen(chat, {payload}: PayloadAction<{conversationId: string; id: string}>) {
+    messageSeen(
+      chat,
+      {payload}: PayloadAction<{conversationId: string; id: string}>,
+    ) {
       const thread = chat.threads[payload.conversationId];
       if (thread) {
-        advanceReadMark(thread, chat.viewerId, {userId: chat.viewerId, lastReadMessageId: payload.id, readAt: null});
+        advanceReadMark(thread, chat.viewerId, {
+          userId: chat.viewerId,
+          lastReadMessageId: payload.id,
+          readAt: null,
+        });
       }
     },
   },
@@ -102,7 +140,16 @@ export const chatSlice = createSlice({
         chat.threads = payload.threads;
         chat.messagesAfterId = payload.messagesAfterId;
       })
-      .addMatcher(isSessionEnd, chat => ({...initialState, generation: chat.generation + 1})),
+      .addMatcher(isSessionEnd, chat => ({
+        ...initialState,
+        generation: chat.generation + 1,
+      })),
 });
 
-export const {conversationReceived, historyReceived, chatOpened, chatClosed, messageSeen} = chatSlice.actions;
+export const {
+  conversationReceived,
+  historyReceived,
+  chatOpened,
+  chatClosed,
+  messageSeen,
+} = chatSlice.actions;

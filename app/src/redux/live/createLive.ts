@@ -1,5 +1,10 @@
 import type {Store} from '@reduxjs/toolkit';
-import {type ClientFrame, type ServerFrame, type Topic, chatEndpoints} from '@staffroom/protocol';
+import {
+  type ClientFrame,
+  type ServerFrame,
+  type Topic,
+  chatEndpoints,
+} from '@staffroom/protocol';
 import {wipeCaches} from 'src/socket/cacheStorage';
 import {type FrameSource, createEngine} from 'src/socket/engine';
 import type {Intent} from 'src/socket/outboxItems';
@@ -10,17 +15,25 @@ import {createTurns} from 'src/socket/storage';
 import type {AuthState} from '../authSlice';
 import {framesReceived} from './actions';
 import {keepCache} from './cacheKeeper';
+import {selectDirectChat} from './chatSelectors';
 import {conversationReceived, historyReceived} from './chatSlice';
 import {outboxChanged} from './outboxSlice';
 import type {LiveState} from './reducers';
 import {statusChanged} from './syncSlice';
 
-export type LiveStore = Pick<Store<LiveState & {auth: AuthState}>, 'getState' | 'dispatch' | 'subscribe'>;
+export type LiveStore = Pick<
+  Store<LiveState & {auth: AuthState}>,
+  'getState' | 'dispatch' | 'subscribe'
+>;
 
 export type FrameListener = (frame: ServerFrame, source: FrameSource) => void;
 
 /** Runs the socket, the outbox and the cache for whoever is signed in to `store`. */
-export function createLive(store: LiveStore, ports: Ports, onStale: (topics: Topic[]) => void) {
+export function createLive(
+  store: LiveStore,
+  ports: Ports,
+  onStale: (topics: Topic[]) => void,
+) {
   const {dispatch, getState} = store;
   const listeners = new Set<FrameListener>();
   // These outlive a session, so that one person's wipe is over before the next one's first read.
@@ -37,7 +50,9 @@ export function createLive(store: LiveStore, ports: Ports, onStale: (topics: Top
       cursor: () => getState().sync.cursor,
       onDelivery(delivery, source) {
         dispatch(framesReceived(delivery));
-        delivery.frames.forEach(frame => listeners.forEach(listener => listener(frame, source)));
+        delivery.frames.forEach(frame =>
+          listeners.forEach(listener => listener(frame, source)),
+        );
       },
       onOutbox: items => dispatch(outboxChanged(items)),
       onStatus: status => dispatch(statusChanged(status)),
@@ -55,8 +70,12 @@ export function createLive(store: LiveStore, ports: Ports, onStale: (topics: Top
   }
 
   // What a failed wipe leaves is under its owner's id, where nobody else's session looks.
-  const forgetCaches = () => void cacheTurns(() => wipeCaches(ports)).catch(() => undefined);
-  const forgetOutbox = (id: string) => void outboxTurns(outboxStorage(ports.storage, id).wipe).catch(() => undefined);
+  const forgetCaches = () =>
+    void cacheTurns(() => wipeCaches(ports)).catch(() => undefined);
+  const forgetOutbox = (id: string) =>
+    void outboxTurns(outboxStorage(ports.storage, id).wipe).catch(
+      () => undefined,
+    );
 
   function followUser() {
     const leaverId = userId;
@@ -81,6 +100,14 @@ export function createLive(store: LiveStore, ports: Ports, onStale: (topics: Top
     return session.engine.outbox;
   }
 
+  async function startChat(memberIds: string[]) {
+    const conversation = await ports.api.request(chatEndpoints.start, {
+      body: {memberIds},
+    });
+    dispatch(conversationReceived(conversation));
+    return conversation;
+  }
+
   const unsubscribe = store.subscribe(followUser);
   followUser();
   if (!userId) {
@@ -99,9 +126,11 @@ export function createLive(store: LiveStore, ports: Ports, onStale: (topics: Top
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    async startChat(memberIds: string[]) {
-      const conversation = await ports.api.request(chatEndpoints.start, {body: {memberIds}});
-      dispatch(conversationReceived(conversation));
+    /** The id of the direct chat. One that is already known opens without a connection. */
+    async directChatWith(colleagueId: string) {
+      const conversation =
+        selectDirectChat(getState(), colleagueId) ??
+        (await startChat([colleagueId]));
       return conversation.id;
     },
     async loadOlder(conversationId: string) {
@@ -114,7 +143,7 @@ export function createLive(store: LiveStore, ports: Ports, onStale: (topics: Top
       dispatch(historyReceived({conversationId, generation, fromId, page}));
     },
     /** The network or the app has come back. */
-    wake() {
+    wake: () => {
       if (session?.cache.isRestored()) {
         session.engine.wake();
       }

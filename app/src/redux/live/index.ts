@@ -1,11 +1,46 @@
-import type {Store} from '@reduxjs/toolkit';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {apiClient} from 'src/apis/client';
+import {watchForeground} from 'src/device/foreground';
+import {watchNetwork} from 'src/device/network';
+import {newId} from 'src/device/newId';
+import {
+  listenTo,
+  scheduleWithTimeout,
+  socketUrl,
+} from 'src/socket/platformPorts';
+import type {Ports} from 'src/socket/ports';
 
-import {peopleSlice} from './peopleSlice';
+import {api} from '../api';
+import {type Live, type LiveStore, createLive} from './createLive';
 
-export const liveReducers = {people: peopleSlice.reducer};
+export {selectUnsentCount} from './outboxSlice';
+export {liveReducers} from './reducers';
+export {selectServerUnreachable} from './syncSlice';
 
-export function startLive(_store: Store) {}
+const ports: Ports = {
+  api: apiClient,
+  openSocket: (token, handlers) =>
+    listenTo(new WebSocket(socketUrl(apiClient.serverUrl(), token)), handlers),
+  storage: AsyncStorage,
+  schedule: scheduleWithTimeout,
+  now: () => new Date(),
+  newId,
+};
 
-export const selectUnsentCount = (_state: unknown) => 0;
+let started: Live | undefined;
 
-export const selectServerUnreachable = (_state: unknown) => false;
+export function startLive(store: LiveStore) {
+  const {wake, saveNow} = (started = createLive(store, ports, topics =>
+    store.dispatch(api.util.invalidateTags(topics)),
+  ));
+  watchNetwork(isConnected => isConnected && wake());
+  watchForeground(isInFront => (isInFront ? wake() : void saveNow()));
+}
+
+/** The app's socket, outbox and chat history. */
+export function live() {
+  if (!started) {
+    throw new Error('The live connection has not been started');
+  }
+  return started;
+}

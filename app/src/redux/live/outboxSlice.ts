@@ -28,4 +28,5 @@ export const outboxSlice = createSlice({
 
 export const {outboxChanged} = outboxSlice.actions;
 
-export const selectUnsentCount = (state: {outbox: OutboxState}) => state.outbox.items.length;
+export const selectUnsentCount = (state: {outbox: OutboxState}) =>
+  state.outbox.items.length;

@@ -26,19 +26,20 @@ export const peopleSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(framesReceived, (known, {payload}) => {
-      const people = payload.reset ? {} : known;
-      for (const frame of payload.frames) {
-        if (frame.type === 'user.update') {
-          keepNewer(people, frame.user);
+    builder
+      .addCase(framesReceived, (known, {payload}) => {
+        const people = payload.reset ? {} : known;
+        for (const frame of payload.frames) {
+          if (frame.type === 'user.update') {
+            keepNewer(people, frame.user);
+          }
         }
-      }
-      return people;
-    })
-    .addCase(cacheRestored, (people, {payload}) => {
-      payload.people.forEach(user => keepNewer(people, user));
-    })
-    .addMatcher(isSessionEnd, () => initialState),
+        return people;
+      })
+      .addCase(cacheRestored, (people, {payload}) => {
+        payload.people.forEach(user => keepNewer(people, user));
+      })
+      .addMatcher(isSessionEnd, () => initialState),
 });
 
 export const {peopleReceived} = peopleSlice.actions;

@@ -1,6 +1,7 @@
 import type {StateFromReducersMapObject} from '@reduxjs/toolkit';
 
 import {chatSlice} from './chatSlice';
+import {draftsSlice} from './draftsSlice';
 import {outboxSlice} from './outboxSlice';
 import {peopleSlice} from './peopleSlice';
 import {syncSlice} from './syncSlice';
@@ -8,6 +9,7 @@ import {syncSlice} from './syncSlice';
 export const liveReducers = {
   people: peopleSlice.reducer,
   chat: chatSlice.reducer,
+  drafts: draftsSlice.reducer,
   outbox: outboxSlice.reducer,
   sync: syncSlice.reducer,
 };

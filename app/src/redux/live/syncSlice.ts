@@ -11,7 +11,11 @@ export interface SyncState {
   hasCaughtUp: boolean;
 }
 
-const initialState: SyncState = {status: 'connecting', cursor: null, hasCaughtUp: false};
+const initialState: SyncState = {
+  status: 'connecting',
+  cursor: null,
+  hasCaughtUp: false,
+};
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -37,6 +41,8 @@ export const syncSlice = createSlice({
 
 export const {statusChanged} = syncSlice.actions;
 
-export const selectServerUnreachable = (state: {sync: SyncState}) => state.sync.status === 'unreachable';
+export const selectServerUnreachable = (state: {sync: SyncState}) =>
+  state.sync.status === 'unreachable';
 
-export const selectHasCaughtUp = (state: {sync: SyncState}) => state.sync.hasCaughtUp;
+export const selectHasCaughtUp = (state: {sync: SyncState}) =>
+  state.sync.hasCaughtUp;

@@ -1,6 +1,14 @@
-import {type Conversation, type Message, UNREAD_IDS_CAP, countsAsUnread} from '@staffroom/protocol';
+import {
+  type Conversation,
+  type Message,
+  UNREAD_IDS_CAP,
+  countsAsUnread,
+} from '@staffroom/protocol';
 
-export type ConversationDetails = Omit<Conversation, 'lastMessage' | 'unreadCount' | 'unreadIds'>;
+export type ConversationDetails = Omit<
+  Conversation,
+  'lastMessage' | 'unreadCount' | 'unreadIds'
+>;
 
 /** What this device knows of one conversation. The functions that change it take an Immer draft. */
 export interface Thread {
@@ -44,10 +52,17 @@ function mergeUnread(thread: Thread, viewerId: string, ids: number[] = []) {
     .slice(0, UNREAD_IDS_CAP);
 }
 
-export function takeMessage(thread: Thread, viewerId: string, message: Message) {
+export function takeMessage(
+  thread: Thread,
+  viewerId: string,
+  message: Message,
+) {
   const id = Number(message.id);
   const knownVersion = thread.messages[id]?.version ?? -1;
-  if (id <= joinedAfterId(thread, viewerId) || message.version <= knownVersion) {
+  if (
+    id <= joinedAfterId(thread, viewerId) ||
+    message.version <= knownVersion
+  ) {
     return;
   }
   thread.messages[id] = message;
@@ -64,22 +79,34 @@ export function advanceReadMark(
   mark: {userId: string; lastReadMessageId: string; readAt: string | null},
 ) {
   const member = memberOf(thread, mark.userId);
-  if (member && Number(mark.lastReadMessageId) > Number(member.lastReadMessageId)) {
+  if (
+    member &&
+    Number(mark.lastReadMessageId) > Number(member.lastReadMessageId)
+  ) {
     member.lastReadMessageId = mark.lastReadMessageId;
     member.readAt = mark.readAt;
     mergeUnread(thread, viewerId);
   }
 }
 
-export function takeSummary(thread: Thread, viewerId: string, summary: Conversation) {
+export function takeSummary(
+  thread: Thread,
+  viewerId: string,
+  summary: Conversation,
+) {
   const {lastMessage, unreadIds, unreadCount: _, ...details} = summary;
   const known = thread.conversation;
   const isNewer = !known || details.version >= known.version;
   if (isNewer) {
-    thread.conversation = {...details, members: details.members.map(member => ({...member}))};
+    thread.conversation = {
+      ...details,
+      members: details.members.map(member => ({...member})),
+    };
   }
   // Read marks move without the version, so the older copy may hold the later mark.
-  (isNewer ? known : details)?.members.forEach(member => advanceReadMark(thread, viewerId, member));
+  (isNewer ? known : details)?.members.forEach(member =>
+    advanceReadMark(thread, viewerId, member),
+  );
   dropUpTo(thread, joinedAfterId(thread, viewerId));
 
   // With messages already listed, trimming may have left a gap between them and this one.
@@ -90,7 +117,11 @@ export function takeSummary(thread: Thread, viewerId: string, summary: Conversat
   if (lastMessage) {
     takeMessage(thread, viewerId, lastMessage);
   }
-  mergeUnread(thread, viewerId, unreadIds.filter(id => !thread.messages[id]?.deletedAt).map(Number));
+  mergeUnread(
+    thread,
+    viewerId,
+    unreadIds.filter(id => !thread.messages[id]?.deletedAt).map(Number),
+  );
 }
 
 function dropUpTo(thread: Thread, lastDroppedId: number) {
@@ -103,6 +134,7 @@ function dropUpTo(thread: Thread, lastDroppedId: number) {
 
 /** Keeps the newest `count` messages. The rest can be paged from history again. */
 export function trim(thread: Thread, count: number) {
-  thread.completeAfterId = listedIds(thread).at(-count - 1) ?? thread.completeAfterId;
+  thread.completeAfterId =
+    listedIds(thread).at(-count - 1) ?? thread.completeAfterId;
   dropUpTo(thread, thread.completeAfterId);
 }

@@ -1,0 +1,27 @@
+import {useMe} from 'src/hooks/account/useMe';
+import {usePerson} from 'src/hooks/people/usePerson';
+import type {ConversationDetails} from 'src/redux/live/thread';
+
+/** How a conversation is named and pictured: a group as itself, a direct chat as the colleague. */
+export function useChatIdentity({
+  id,
+  type,
+  name,
+  memberIds,
+}: ConversationDetails) {
+  const me = useMe();
+  const isGroup = type === 'group';
+  const colleague = usePerson(
+    isGroup ? undefined : memberIds.find(memberId => memberId !== me.id),
+  );
+  const title = name ?? colleague?.displayName ?? 'Colleague';
+  return {
+    title,
+    colleague,
+    avatar: {
+      id: colleague?.id ?? id,
+      name: title,
+      icon: isGroup ? ('account-group' as const) : undefined,
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import {useIsOffline} from 'src/hooks/requests/useIsOffline';
+import {useAppSelector} from 'src/redux/hooks';
+import {live} from 'src/redux/live';
+import {selectHasCaughtUp} from 'src/redux/live/syncSlice';
+
+/** Why a list that catch-up fills may still be empty, as props for `ListState`. */
+export function useSyncState() {
+  const isWaiting = !useAppSelector(selectHasCaughtUp);
+  const isOffline = useIsOffline();
+  return {
+    loading: isWaiting && !isOffline,
+    offline: isWaiting && isOffline,
+    onRetry: () => live().wake(),
+  };
+}
