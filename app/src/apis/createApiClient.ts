@@ -152,6 +152,23 @@ export function createApiClient({
     });
   }
 
+  /** Forgets the tokens at once, then has the server revoke them if it can be reached. */
+  async function endSession() {
+    const tokens = await sessions.end();
+    if (!tokens) return;
+    const {method, path: url} = authEndpoints.signOut;
+    const revoke = ({accessToken}: Tokens) =>
+      sendPublic({
+        method,
+        url,
+        headers: {Authorization: `Bearer ${accessToken}`},
+      });
+    const body = {refreshToken: tokens.refreshToken};
+    await revoke(tokens)
+      .catch(() => request(authEndpoints.refresh, {body}).then(revoke))
+      .catch(() => undefined);
+  }
+
   return {
     request,
     send,
@@ -159,7 +176,7 @@ export function createApiClient({
     /** The stored token. If the socket refuses it, any request renews it or signs out. */
     accessToken: async () => (await tokensOf(sessions.current())).accessToken,
     startSession: sessions.start,
-    endSession: sessions.end,
+    endSession,
   };
 }
 

@@ -59,10 +59,14 @@ export function createSessionKeeper(store: TokenStore) {
       current = open({userId: tokens.user.id});
       return current.save(tokens);
     },
-    /** Takes effect at once, even if the store cannot be cleared. */
+    /** Takes effect at once, even if the store cannot be cleared. Gives the tokens that it held. */
     async end() {
       current.close();
-      await inTurn(() => store.clear()).catch(() => undefined);
+      const [tokens] = await Promise.all([
+        inTurn(() => store.read()).catch(() => null),
+        inTurn(() => store.clear()).catch(() => undefined),
+      ]);
+      return tokens;
     },
   };
 }

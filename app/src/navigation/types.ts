@@ -21,8 +21,8 @@ export interface TabRoute {
   name: TabName;
   /** The web address, under /app/. */
   path: string;
-  /** An Ionicons name that also has an `-outline` form. */
-  icon: 'chatbubbles' | 'checkbox' | 'home' | 'calendar' | 'trophy';
+  /** An icon that also has an `-outline` form. */
+  icon: 'chat' | 'clipboard-check';
   /** Drawn under the shared header, which takes the tab's name as its title. */
   component: ComponentType;
   /** A hook giving the count on the tab; zero shows none. */

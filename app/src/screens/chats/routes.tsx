@@ -19,7 +19,7 @@ export const chatsRoutes: FeatureRoutes = {
   tab: {
     name: 'Chats',
     path: 'chats',
-    icon: 'chatbubbles',
+    icon: 'chat',
     component: ChatsScreen,
     useBadge: useUnreadTotal,
   },

@@ -16,7 +16,7 @@ export const tasksRoutes: FeatureRoutes = {
   tab: {
     name: 'Tasks',
     path: 'tasks',
-    icon: 'checkbox',
+    icon: 'clipboard-check',
     component: TasksScreen,
     useBadge: useAwaitingCount,
   },

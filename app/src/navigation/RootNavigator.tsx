@@ -1,0 +1,63 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {OverlayProviders} from 'src/contexts/OverlayProviders';
+import {selectAuthStatus, selectUser} from 'src/redux/authSlice';
+import {useAppSelector} from 'src/redux/hooks';
+import {colors} from 'src/theme';
+
+import {TabNavigator} from './TabNavigator';
+import {WithOfflineNotice} from './components/WithOfflineNotice';
+import {navigationRef} from './navigationRef';
+import {linkingFor, screensFor} from './routes';
+import type {RootParamList} from './types';
+
+const Stack = createStackNavigator<RootParamList>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: colors.background},
+};
+
+export function RootNavigator() {
+  const status = useAppSelector(selectAuthStatus);
+  const user = useAppSelector(selectUser);
+  const linking = useMemo(() => linkingFor(user), [user]);
+  if (status === 'starting') return null;
+
+  return (
+    // The key keeps one person's history, sheets and dialogs from reaching the next.
+    <NavigationContainer
+      key={user?.id}
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options, route) =>
+          `${String(options?.title ?? route?.name ?? '')} · Staffroom`,
+      }}>
+      <OverlayProviders>
+        <WithOfflineNotice>
+          <Stack.Navigator
+            screenOptions={{headerShown: false, cardStyle: styles.card}}>
+            {user && <Stack.Screen name="Tabs" component={TabNavigator} />}
+            {screensFor(user).map(([name, {component, title}]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={{title}}
+              />
+            ))}
+          </Stack.Navigator>
+        </WithOfflineNotice>
+      </OverlayProviders>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a browser the card would otherwise grow with its content, and lists would not scroll.
+  card: {flex: 1},
+});

@@ -1,0 +1,28 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {Screen} from 'src/components/layout/Screen';
+
+import {TabBar} from './components/TabBar';
+import {TabHeader} from './components/TabHeader';
+import {tabs} from './routes';
+import type {TabName} from './types';
+
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} tabs={tabs} />}
+      screenLayout={({route, children}) => (
+        <Screen inTabs>
+          <TabHeader title={route.name} />
+          {children}
+        </Screen>
+      )}>
+      {tabs.map(({name, component}) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

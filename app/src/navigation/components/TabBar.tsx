@@ -1,0 +1,87 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {StyleSheet, View} from 'react-native';
+import {CountBadge} from 'src/components/badges/CountBadge';
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Icon} from 'src/components/text/Icon';
+import {Text} from 'src/components/text/Text';
+import {borders, colors, column, sizes, spacing} from 'src/theme';
+
+import type {TabRoute} from '../types';
+
+type Props = BottomTabBarProps & {tabs: TabRoute[]};
+
+export function TabBar({tabs, state, navigation, insets}: Props) {
+  function open(index: number, name: string) {
+    // A list hears this and scrolls to its top.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+  return (
+    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map((tab, index) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            selected={state.index === index}
+            onPress={() => open(index, tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+type TabProps = TabRoute & {selected: boolean; onPress: () => void};
+
+function Tab({name, icon, useBadge = () => 0, selected, onPress}: TabProps) {
+  const count = useBadge();
+  return (
+    <Touchable
+      role="tab"
+      aria-label={count > 0 ? `${name}, ${count} new` : name}
+      aria-selected={selected}
+      onPress={onPress}
+      style={styles.tab}>
+      <Icon
+        name={selected ? icon : `${icon}-outline`}
+        size="lg"
+        color={selected ? 'accent' : 'textSecondary'}
+      />
+      <Text
+        variant="captionStrong"
+        color={selected ? 'accentText' : 'textSecondary'}
+        numberOfLines={1}>
+        {name}
+      </Text>
+      <View style={styles.badge}>
+        <CountBadge count={count} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    borderTopWidth: borders.thin,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.white,
+  },
+  tabs: {...column, flexDirection: 'row'},
+  tab: {
+    flex: 1,
+    minHeight: sizes.tabBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  badge: {
+    position: 'absolute',
+    top: spacing.xxs,
+    left: '50%',
+    marginLeft: spacing.sm,
+  },
+});

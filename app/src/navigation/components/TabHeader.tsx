@@ -1,0 +1,37 @@
+import {StyleSheet} from 'react-native';
+import {Touchable} from 'src/components/buttons/Touchable';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {Avatar} from 'src/components/people/Avatar';
+import {useMe} from 'src/hooks/account/useMe';
+import {sizes} from 'src/theme';
+
+import {useAppNavigation} from '../useAppNavigation';
+
+type Props = {title: string};
+
+export function TabHeader({title}: Props) {
+  const me = useMe();
+  const navigation = useAppNavigation();
+  return (
+    <ScreenHeader
+      title={title}
+      right={
+        <Touchable
+          aria-label="Profile"
+          onPress={() => navigation.navigate('Profile')}
+          style={styles.target}>
+          <Avatar id={me.id} name={me.displayName} size="sm" />
+        </Touchable>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

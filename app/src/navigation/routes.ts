@@ -1,0 +1,46 @@
+import type {LinkingOptions} from '@react-navigation/native';
+import {type User, hasRole} from '@staffroom/protocol';
+import {chatsRoutes} from 'src/screens/chats/routes';
+import {profileRoutes} from 'src/screens/profile/routes';
+import {signInRoutes} from 'src/screens/signIn/routes';
+import {staffRoutes} from 'src/screens/staff/routes';
+import {tasksRoutes} from 'src/screens/tasks/routes';
+
+import type {FeatureRoutes, RootParamList, ScreenRoute} from './types';
+
+/** In the order of the tabs. */
+const FEATURES = [chatsRoutes, tasksRoutes, profileRoutes, staffRoutes];
+
+type ScreenName = keyof RootParamList;
+
+// Each feature's declaration has already matched its screens with their params.
+const listScreens = ({screens}: FeatureRoutes) =>
+  Object.entries(screens) as [ScreenName, ScreenRoute<ScreenName>][];
+
+export const tabs = FEATURES.flatMap(({tab}) => tab ?? []);
+
+/** A screen that the person may not use is absent, so no link or stale history can open it. */
+export const screensFor = (user: User | null) =>
+  user
+    ? FEATURES.flatMap(listScreens).filter(([, {leastRole = 'employee'}]) =>
+        hasRole(user, leastRole),
+      )
+    : listScreens(signInRoutes);
+
+export function linkingFor(user: User | null): LinkingOptions<RootParamList> {
+  const tabPaths = Object.fromEntries(tabs.map(({name, path}) => [name, path]));
+  return {
+    prefixes: ['staffroom://'],
+    config: {
+      path: 'app',
+      // It lies beneath a screen that was opened by link or reload, so Back has somewhere to go.
+      initialRouteName: user ? 'Tabs' : 'SignIn',
+      screens: {
+        ...(user && {Tabs: {screens: tabPaths}}),
+        ...Object.fromEntries(
+          screensFor(user).map(([name, {path}]) => [name, path]),
+        ),
+      },
+    },
+  };
+}

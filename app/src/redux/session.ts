@@ -1,0 +1,17 @@
+import type {Session} from '@staffroom/protocol';
+import {apiClient} from 'src/apis/client';
+
+import {signedIn, signedOut} from './authSlice';
+import type {AppDispatch} from './store';
+
+export const signIn = (session: Session) => async (dispatch: AppDispatch) => {
+  await apiClient.startSession(session);
+  dispatch(signedIn(session.user));
+};
+
+/** Wipes this device at once, and tells the server if it can be reached. */
+export const signOut = () => async (dispatch: AppDispatch) => {
+  const farewell = apiClient.endSession();
+  dispatch(signedOut());
+  await farewell;
+};

@@ -1,0 +1,33 @@
+import {hasRole} from '@staffroom/protocol';
+import {ScrollView} from 'react-native';
+import {Screen} from 'src/components/layout/Screen';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {ListRow} from 'src/components/lists/ListRow';
+import {PersonSummary} from 'src/components/people/PersonSummary';
+import {useMe} from 'src/hooks/account/useMe';
+import type {ScreenProps} from 'src/navigation/types';
+
+import {useSignOut} from './hooks/useSignOut';
+
+export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
+  const me = useMe();
+  const askToSignOut = useSignOut();
+  return (
+    <Screen>
+      <ScreenHeader title="Profile" onBack={() => navigation.goBack()} />
+      <ScrollView>
+        <PersonSummary person={me} />
+        {hasRole(me, 'superAdmin') && (
+          <ListRow
+            chevron
+            icon="account-cog-outline"
+            title="Staff admin"
+            subtitle="Invite people, set roles and access"
+            onPress={() => navigation.navigate('Staff')}
+          />
+        )}
+        <ListRow danger icon="logout" title="Sign out" onPress={askToSignOut} />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type {FeatureRoutes} from 'src/navigation/types';
+
+import {SetUpScreen} from './SetUpScreen';
+import {SignInScreen} from './SignInScreen';
+
+declare module 'src/navigation/types' {
+  interface ScreenParams {
+    SignIn: undefined;
+    SetUp: {token?: string} | undefined;
+  }
+}
+
+export const signInRoutes: FeatureRoutes = {
+  screens: {
+    SignIn: {path: 'sign-in', title: 'Sign in', component: SignInScreen},
+    SetUp: {path: 'set-up', title: 'Set up', component: SetUpScreen},
+  },
+};

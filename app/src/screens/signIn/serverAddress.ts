@@ -1,0 +1,36 @@
+import {healthEndpoint} from '@staffroom/protocol';
+import {ApiError} from 'src/apis/ApiError';
+import {exchange} from 'src/apis/exchange';
+import {z} from 'zod';
+
+/** People type a bare host name, or paste the web app's link. Either gives the server's origin. */
+function originOf(typed: string) {
+  const [, scheme = 'https', host = ''] =
+    /^(?:(https?):\/\/)?([^/?#]*)/.exec(
+      typed.normalize('NFKC').trim().toLowerCase(),
+    ) ?? [];
+  return `${scheme}://${host}`;
+}
+
+export const serverAddressField = z
+  .string()
+  .max(300, 'That is too long for a server address')
+  .overwrite(originOf)
+  .regex(
+    /^https?:\/\/(?:[\p{L}\p{N}.-]+|\[[\da-f:]+\])(?::\d{1,5})?$/u,
+    'Enter an address such as staff.company.com',
+  );
+
+export async function checkServer(serverUrl: string) {
+  try {
+    const {data} = await exchange({url: serverUrl + healthEndpoint.path});
+    healthEndpoint.reply.parse(data);
+  } catch {
+    throw new ApiError({
+      code: 'offline',
+      field: 'address',
+      message:
+        'No Staffroom server answers there. Check the address and your connection.',
+    });
+  }
+}

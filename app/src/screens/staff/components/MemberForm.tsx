@@ -1,0 +1,66 @@
+import type {User} from '@staffroom/protocol';
+import {StyleSheet, View} from 'react-native';
+import {ListRow} from 'src/components/lists/ListRow';
+import {PersonSummary} from 'src/components/people/PersonSummary';
+import {borders, colors, spacing} from 'src/theme';
+
+import {useMemberActions} from '../hooks/useMemberActions';
+import {NameField} from './NameField';
+import {StandingFields} from './StandingFields';
+
+type Props = {person: User};
+
+export function MemberForm({person}: Props) {
+  const actions = useMemberActions(person);
+  const {role = person.role, isFieldStaff = person.isFieldStaff} =
+    actions.unconfirmed;
+  return (
+    <View>
+      <PersonSummary person={person} />
+      <View style={styles.fields}>
+        <NameField displayName={person.displayName} onSave={actions.save} />
+        <StandingFields
+          value={{role, isFieldStaff}}
+          onChange={actions.changeStanding}
+        />
+      </View>
+      <View style={styles.access}>
+        {person.active ? (
+          <>
+            <ListRow
+              icon="cellphone-lock"
+              title="Sign out everywhere"
+              subtitle="For a lost or stolen phone"
+              onPress={actions.signOutEverywhere}
+            />
+            <ListRow
+              danger
+              icon="account-off-outline"
+              title="Deactivate"
+              subtitle="For someone who has left"
+              onPress={actions.deactivate}
+            />
+          </>
+        ) : (
+          <ListRow
+            icon="account-check-outline"
+            title="Reactivate"
+            subtitle="Lets them sign in again"
+            onPress={actions.reactivate}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.lg},
+  access: {
+    marginTop: spacing.sm,
+    paddingTop: spacing.sm,
+    marginHorizontal: -spacing.gutter,
+    borderTopWidth: borders.thin,
+    borderTopColor: colors.divider,
+  },
+});

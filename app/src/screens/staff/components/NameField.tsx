@@ -1,0 +1,42 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {displayNameField} from '@staffroom/protocol';
+import {useForm} from 'react-hook-form';
+import {Button} from 'src/components/buttons/Button';
+import {FormTextField} from 'src/components/inputs/FormTextField';
+import {useSubmit} from 'src/hooks/forms/useSubmit';
+import {useDiscardGuard} from 'src/navigation/useDiscardGuard';
+import {z} from 'zod';
+
+type Props = {
+  displayName: string;
+  /** Resolves to whether it was saved. */
+  onSave: (change: {displayName: string}) => Promise<boolean>;
+};
+
+export function NameField({displayName, onSave}: Props) {
+  const form = useForm({
+    resolver: zodResolver(z.object({displayName: displayNameField})),
+    values: {displayName},
+  });
+  const {isDirty, isSubmitting} = form.formState;
+  const submit = useSubmit(form, async change => {
+    if (await onSave(change)) form.reset(change);
+  });
+  useDiscardGuard(isDirty);
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      {isDirty && (
+        <Button label="Save name" loading={isSubmitting} onPress={submit} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type {FeatureRoutes} from 'src/navigation/types';
+
+import {InviteScreen} from './InviteScreen';
+import {StaffMemberScreen} from './StaffMemberScreen';
+import {StaffScreen} from './StaffScreen';
+
+declare module 'src/navigation/types' {
+  interface ScreenParams {
+    Staff: undefined;
+    Invite: undefined;
+    StaffMember: {userId: string};
+  }
+}
+
+const leastRole = 'superAdmin';
+
+export const staffRoutes: FeatureRoutes = {
+  screens: {
+    Staff: {
+      path: 'staff',
+      title: 'Staff admin',
+      leastRole,
+      component: StaffScreen,
+    },
+    Invite: {
+      path: 'staff/invite',
+      title: 'Invite people',
+      leastRole,
+      component: InviteScreen,
+    },
+    StaffMember: {
+      path: 'staff/:userId',
+      title: 'Staff member',
+      leastRole,
+      component: StaffMemberScreen,
+    },
+  },
+};
