@@ -3,8 +3,8 @@ import {Button} from 'src/components/buttons/Button';
 import {TextField} from 'src/components/inputs/TextField';
 import {FormScreen} from 'src/components/layout/FormScreen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {useLeaveGuard} from 'src/hooks/ui/useLeaveGuard';
 import type {ScreenProps} from 'src/navigation/types';
-import {useDiscardGuard} from 'src/navigation/useDiscardGuard';
 
 import {InviteePreview} from './components/InviteePreview';
 import {NotInvited} from './components/NotInvited';
@@ -14,7 +14,7 @@ import {countPeople, useInviteForm} from './hooks/useInviteForm';
 export function InviteScreen({navigation}: ScreenProps<'Invite'>) {
   const form = useInviteForm();
   const {people, status} = form;
-  useDiscardGuard(form.text.trim() !== '');
+  useLeaveGuard(form.text.trim() !== '');
   useEffect(() => {
     if (status === 'done') navigation.popTo('Staff');
   }, [status, navigation]);

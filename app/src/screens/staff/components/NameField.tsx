@@ -4,7 +4,7 @@ import {useForm} from 'react-hook-form';
 import {Button} from 'src/components/buttons/Button';
 import {FormTextField} from 'src/components/inputs/FormTextField';
 import {useSubmit} from 'src/hooks/forms/useSubmit';
-import {useDiscardGuard} from 'src/navigation/useDiscardGuard';
+import {useLeaveGuard} from 'src/hooks/ui/useLeaveGuard';
 import {z} from 'zod';
 
 type Props = {
@@ -22,7 +22,7 @@ export function NameField({displayName, onSave}: Props) {
   const submit = useSubmit(form, async change => {
     if (await onSave(change)) form.reset(change);
   });
-  useDiscardGuard(isDirty);
+  useLeaveGuard(isDirty);
 
   return (
     <>
