@@ -5,11 +5,10 @@ import {
   authEndpoints,
   pathTo,
 } from '@staffroom/protocol';
-import type {AxiosRequestConfig} from 'axios';
 import type {TokenStore, Tokens} from 'src/device/tokenStore';
 
 import {ApiError, failureOf} from './ApiError';
-import {exchange} from './exchange';
+import {type RequestConfig, exchange} from './exchange';
 import {
   type HeldSession,
   createSessionKeeper,
@@ -21,7 +20,7 @@ export type SignOutReason = 'expired' | 'notAuthorised';
 export interface ApiClientOptions {
   serverUrl: () => string;
   tokens: TokenStore;
-  onSignedOut(reason: SignOutReason): void;
+  onSignedOut: (reason: SignOutReason) => void;
 }
 
 export interface RequestOptions {
@@ -43,7 +42,7 @@ export function createApiClient({
   const sessions = createSessionKeeper(store);
   let lastRefresh: {from: string; result: Promise<Tokens>} | undefined;
 
-  const sendPublic = <Data>(config: AxiosRequestConfig) =>
+  const sendPublic = <Data>(config: RequestConfig) =>
     exchange<Data>({...config, baseURL: serverUrl(), allowAbsoluteUrls: false});
 
   function signOut(session: HeldSession, reason: SignOutReason) {
@@ -89,10 +88,7 @@ export function createApiClient({
     return lastRefresh.result;
   }
 
-  async function sendAs<Data>(
-    session: HeldSession,
-    config: AxiosRequestConfig,
-  ) {
+  async function sendAs<Data>(session: HeldSession, config: RequestConfig) {
     let tokens = await tokensOf(session);
     let hasRefreshed = false;
     for (;;) {
@@ -114,7 +110,7 @@ export function createApiClient({
   }
 
   /** An authorised request of any shape, such as an upload or a download. */
-  async function send<Data = unknown>(config: AxiosRequestConfig) {
+  async function send<Data = unknown>(config: RequestConfig) {
     const session = sessions.current();
     try {
       const response = await sendAs<Data>(session, config);

@@ -2,10 +2,15 @@ import {errorSchema} from '@staffroom/protocol';
 import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
+  type RawAxiosRequestHeaders,
   isAxiosError,
 } from 'axios';
 
 import {ApiError} from './ApiError';
+
+export type RequestConfig = Omit<AxiosRequestConfig, 'headers'> & {
+  headers?: RawAxiosRequestHeaders;
+};
 
 const TIMEOUT_MS = 10_000;
 
@@ -25,13 +30,13 @@ const timedOut = () =>
 const refusalOf = async ({data, config}: AxiosResponse): Promise<unknown> =>
   (config.responseType ?? 'json') === 'json'
     ? data
-    : new Response(data).json().catch(() => null);
+    : new Response(data as BodyInit).json().catch(() => null);
 
 /**
  * One round trip. Only the server's own error body counts as a refusal: a page from a Wi-Fi portal
  * or a proxy, whatever its status, means that the server was not reached.
  */
-export async function exchange<Data>(config: AxiosRequestConfig) {
+export async function exchange<Data>(config: RequestConfig) {
   const response = await axios
     .request<Data>({
       timeout: TIMEOUT_MS,

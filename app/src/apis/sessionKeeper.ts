@@ -54,7 +54,7 @@ export function createSessionKeeper(store: TokenStore) {
   let current = open({});
   return {
     current: () => current,
-    start(tokens: Tokens) {
+    start: (tokens: Tokens) => {
       current.close();
       current = open({userId: tokens.user.id});
       return current.save(tokens);

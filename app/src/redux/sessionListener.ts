@@ -24,8 +24,8 @@ sessionListener.startListening({
   predicate: (_, state, before) =>
     selectPeopleById(state) !== selectPeopleById(before) &&
     selectOwnRecord(state) !== selectOwnRecord(before),
-  effect(_, {dispatch, getState}) {
-    const user = selectOwnRecord(getState());
-    if (user) dispatch(ownRecordChanged(user));
+  effect(_, store) {
+    const user = selectOwnRecord(store.getState());
+    if (user) store.dispatch(ownRecordChanged(user));
   },
 });

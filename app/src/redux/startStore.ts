@@ -19,12 +19,12 @@ import {createStore} from './store';
 /** The app's store, joined to storage, the server and the device. */
 export function startStore() {
   const store = createStore();
-  const {dispatch, getState} = store;
+  const {dispatch} = store;
 
   bindApiClient({
-    serverUrl: () => selectServerUrl(getState()) ?? '',
+    serverUrl: () => selectServerUrl(store.getState()) ?? '',
     onSignedOut(reason) {
-      if (!selectUser(getState())) return;
+      if (!selectUser(store.getState())) return;
       dispatch(
         reason === 'expired'
           ? sessionExpired()

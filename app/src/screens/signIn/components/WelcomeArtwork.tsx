@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import Svg, {Circle, G, Path} from 'react-native-svg';
 import {colors} from 'src/theme';
 
 type Props = {height: number};
@@ -37,12 +37,8 @@ export function WelcomeArtwork({height}: Props) {
             strokeWidth={2.5}
             fill="none"
           />
-          <Rect
-            x={34}
-            y={130}
-            width={138}
-            height={52}
-            rx={14}
+          <Path
+            d="M48 130h110a14 14 0 0 1 14 14v24a14 14 0 0 1-14 14H48a14 14 0 0 1-14-14v-24a14 14 0 0 1 14-14z"
             fill={colors.white}
           />
           <Circle cx={61} cy={156} r={14} fill={colors.success} />

@@ -75,7 +75,7 @@ export function useInviteForm() {
 
   return {
     text,
-    edit(typed: string) {
+    edit: (typed: string) => {
       setText(typed);
       setError(undefined);
     },
