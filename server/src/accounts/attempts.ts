@@ -1,0 +1,65 @@
+import {HOUR, MINUTE} from '../platform/clock';
+import type {Change} from '../platform/database/store';
+import type {Db} from '../platform/database/tables';
+import {tooFast} from '../platform/refusal';
+
+/** Counts attempts in the database, so that a limit holds across nodes and restarts. */
+const attemptLimit =
+  (what: string, most: number, windowMs: number) => (subject: string) => {
+    const key = `${what}: ${subject}`;
+    const current = (db: Db, now: number) =>
+      db
+        .selectFrom('signInAttempts')
+        .selectAll()
+        .where('key', '=', key)
+        .where('expiresAt', '>', now)
+        .executeTakeFirst();
+
+    return {
+      async check({db, now}: Pick<Change, 'db' | 'now'>) {
+        const attempts = await current(db, now);
+        if (attempts && attempts.count >= most)
+          throw tooFast(what, attempts.expiresAt - now);
+      },
+      async count({db, now}: Change) {
+        const {count = 0, expiresAt = now + windowMs} =
+          (await current(db, now)) ?? {};
+        const row = {key, count: count + 1, expiresAt};
+        await db
+          .insertInto('signInAttempts')
+          .values(row)
+          .onConflict(conflict => conflict.column('key').doUpdateSet(row))
+          .execute();
+      },
+      async forgiveOne({db}: Change) {
+        await db
+          .updateTable('signInAttempts')
+          .set(eb => ({count: eb('count', '-', 1)}))
+          .where('key', '=', key)
+          .where('count', '>', 0)
+          .execute();
+      },
+      async forgiveAll({db}: Change) {
+        await db.deleteFrom('signInAttempts').where('key', '=', key).execute();
+      },
+    };
+  };
+
+export const codesSentTo = attemptLimit('codes requested', 5, 10 * MINUTE);
+export const wrongCodesFor = attemptLimit(
+  'wrong codes for this account',
+  20,
+  6 * HOUR,
+);
+
+// A whole site shares one network address, so only its failures count, and each sign-in forgives one.
+export const unknownEmailsFrom = attemptLimit(
+  'unknown addresses from this network',
+  60,
+  5 * MINUTE,
+);
+export const wrongCodesFrom = attemptLimit(
+  'wrong codes from this network',
+  100,
+  5 * MINUTE,
+);

@@ -1,0 +1,139 @@
+import {
+  NOT_AUTHORISED_MESSAGE,
+  type Session,
+  type User,
+} from '@staffroom/protocol';
+
+import {DAY, MINUTE} from '../platform/clock';
+import type {Change} from '../platform/database/store';
+import type {Db} from '../platform/database/tables';
+import type {Caller, Platform} from '../platform/feature';
+import {newId} from '../platform/newId';
+import {createRateLimit} from '../platform/rateLimit';
+import {Refusal} from '../platform/refusal';
+import {createTokens} from './tokens';
+import {toUser} from './users';
+
+const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE;
+const IDLE_SESSION_LIFE_MS = 90 * DAY;
+const REFRESHES_PER_MINUTE = 120;
+
+export const notAuthorised = () =>
+  new Refusal('not_authorised', NOT_AUTHORISED_MESSAGE);
+const signInAgain = () =>
+  new Refusal('unauthenticated', 'Your session has ended. Sign in again');
+
+/** A deactivated account is told so even though its sessions are gone, so that its phones wipe. */
+async function getLiveSession(
+  db: Db,
+  {userId, sessionId}: {userId: string; sessionId: string},
+  now: number,
+) {
+  const row = await db
+    .selectFrom('users')
+    .leftJoin('sessions', join =>
+      join.on('sessions.id', '=', sessionId).on('sessions.expiresAt', '>', now),
+    )
+    .selectAll('users')
+    .select('sessions.generation')
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+  if (!row?.active) throw notAuthorised();
+  if (row.generation === null) throw signInAgain();
+  return {user: row, generation: row.generation};
+}
+
+export type Sessions = ReturnType<typeof createSessions>;
+
+export function createSessions({store, clock, secret}: Platform) {
+  const tokens = createTokens(secret);
+  const takeRefresh = createRateLimit(clock, REFRESHES_PER_MINUTE, 'refreshes');
+
+  // A refresh token is a function of its generation, so a repeated refresh gets the same successor.
+  const issue = (
+    user: User,
+    sessionId: string,
+    generation: number,
+  ): Session => ({
+    accessToken: tokens.access.issue({
+      userId: user.id,
+      sessionId,
+      expiresAt: clock.now() + ACCESS_TOKEN_LIFE_MS,
+    }),
+    refreshToken: tokens.refresh.issue({
+      userId: user.id,
+      sessionId,
+      generation,
+    }),
+    user,
+  });
+
+  return {
+    async start({db, now}: Change, user: User) {
+      const id = newId();
+      await db
+        .insertInto('sessions')
+        .values({
+          id,
+          userId: user.id,
+          generation: 0,
+          expiresAt: now + IDLE_SESSION_LIFE_MS,
+        })
+        .execute();
+      return issue(user, id, 0);
+    },
+
+    refresh(refreshToken: string) {
+      const claims = tokens.refresh.read(refreshToken);
+      if (!claims) throw signInAgain();
+      takeRefresh(claims.userId);
+      return store.write(async ({db, now}) => {
+        const {user, generation} = await getLiveSession(db, claims, now);
+        if (claims.generation < generation) throw signInAgain();
+        await db
+          .updateTable('sessions')
+          .set({
+            generation: claims.generation,
+            expiresAt: now + IDLE_SESSION_LIFE_MS,
+          })
+          .where('id', '=', claims.sessionId)
+          .execute();
+        return issue(toUser(user), claims.sessionId, claims.generation + 1);
+      });
+    },
+
+    authenticate: async (accessToken: string): Promise<Caller> => {
+      const claims = tokens.access.read(accessToken);
+      const now = clock.now();
+      if (!claims || claims.expiresAt <= now) {
+        throw new Refusal(
+          'unauthenticated',
+          'The access token is missing or has expired',
+        );
+      }
+      const {user} = await getLiveSession(store.db, claims, now);
+      const {id, displayName, role} = user;
+      return {
+        id,
+        displayName,
+        role,
+        isFieldStaff: user.isFieldStaff === 1,
+        sessionId: claims.sessionId,
+      };
+    },
+  };
+}
+
+export async function endSession(change: Change, {id, sessionId}: Caller) {
+  await change.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  change.disconnect(id, sessionId);
+}
+
+export async function endAllSessions(change: Change, userId: string) {
+  await change.db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await change.db
+    .deleteFrom('signInCodes')
+    .where('userId', '=', userId)
+    .execute();
+  change.disconnect(userId);
+}

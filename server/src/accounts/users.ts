@@ -1,0 +1,131 @@
+import {type User, foldText} from '@staffroom/protocol';
+import {z} from 'zod';
+
+import {isoTime} from '../platform/clock';
+import {containsWords} from '../platform/database/containsWords';
+import {
+  decodeSortKey,
+  encodeSortKey,
+  toPage,
+} from '../platform/database/paging';
+import type {Change} from '../platform/database/store';
+import type {Db} from '../platform/database/tables';
+import type {ChangeSource} from '../platform/feature';
+import {Refusal, notFound} from '../platform/refusal';
+import type {UserRow} from './tables';
+
+export const toUser = (row: UserRow): User => ({
+  id: row.id,
+  email: row.email,
+  displayName: row.displayName,
+  photoUrl: row.photoKey && `/media/${row.photoKey}`,
+  role: row.role,
+  isFieldStaff: row.isFieldStaff === 1,
+  active: row.active === 1,
+  createdAt: isoTime(row.createdAt),
+  version: row.version,
+});
+
+export async function getUser(db: Db, id: string) {
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound('person');
+  return row;
+}
+
+export const findUserByEmail = (db: Db, email: string) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+/** The people chosen in a request's `field`. Refuses unless every one of them is active staff. */
+export async function getActiveUsers(db: Db, ids: string[], field: string) {
+  const rows = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute();
+  if (rows.length < new Set(ids).size) {
+    throw new Refusal(
+      'refused',
+      'Someone that you chose is not on the staff list',
+      {field},
+    );
+  }
+  const gone = rows.find(row => !row.active);
+  if (gone)
+    throw new Refusal('refused', `${gone.displayName} has been deactivated`, {
+      field,
+    });
+  return rows;
+}
+
+/** Stores a new or changed person, and tells everyone. */
+export async function saveUser(
+  change: Change,
+  fields: Omit<UserRow, 'searchText' | 'version'>,
+) {
+  const row = {
+    ...fields,
+    searchText: foldText(`${fields.displayName} ${fields.email}`),
+    version: change.nextVersion(),
+  };
+  await change.db
+    .insertInto('users')
+    .values(row)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(row))
+    .execute();
+  const user = toUser(row);
+  change.send('everyone', {type: 'user.update', user});
+  return user;
+}
+
+const sortKey = z.tuple([z.string()]);
+
+export async function listUsers(
+  db: Db,
+  query: {q?: string; cursor?: string; limit: number},
+) {
+  const [after] = query.cursor ? decodeSortKey(query.cursor, sortKey) : [''];
+  const rows = await db
+    .selectFrom('users')
+    .selectAll()
+    .where(containsWords('searchText', query.q ?? ''))
+    .where(({eb, selectFrom}) =>
+      after
+        ? eb(
+            eb.refTuple('searchText', 'id'),
+            '>',
+            selectFrom('users')
+              .select(['searchText', 'id'])
+              .where('id', '=', after)
+              .$asTuple('searchText', 'id'),
+          )
+        : eb.and([]),
+    )
+    .orderBy('searchText')
+    .orderBy('id')
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(rows, query.limit, toUser, row => encodeSortKey(row.id));
+}
+
+export const changedUsers: ChangeSource = async (db, {after, upTo, limit}) => {
+  const rows = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('version', '>', after)
+    .where('version', '<=', upTo)
+    .orderBy('version')
+    .limit(limit)
+    .execute();
+  return rows.map(row => ({
+    version: row.version,
+    frame: {type: 'user.update', user: toUser(row)},
+  }));
+};

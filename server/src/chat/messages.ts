@@ -1,0 +1,34 @@
+import type {ChatLine, Message, Reactions} from '@staffroom/protocol';
+
+import {isoTime} from '../platform/clock';
+import type {MessageRow} from './tables';
+
+export type MessageExtras = Partial<
+  Pick<Message, 'imageKey' | 'imageSize' | 'replyToId' | 'mentionIds'>
+>;
+
+type EssentialColumn =
+  'id' | 'conversationId' | 'senderId' | 'clientId' | 'sentAt';
+export type NewMessageRow = Pick<MessageRow, EssentialColumn> &
+  Partial<MessageRow>;
+
+export function toMessage(row: NewMessageRow): Message {
+  const message: Message = {
+    id: String(row.id),
+    conversationId: row.conversationId,
+    senderId: row.senderId,
+    clientId: row.clientId,
+    text: row.text ?? null,
+    imageKey: null,
+    reactions: row.reactions ? (JSON.parse(row.reactions) as Reactions) : {},
+    sentAt: isoTime(row.sentAt),
+    status: 'sent',
+    version: row.changedVersion ?? row.id,
+  };
+  if (row.extras)
+    Object.assign(message, JSON.parse(row.extras) as MessageExtras);
+  if (row.line) message.line = JSON.parse(row.line) as ChatLine;
+  if (row.editedAt) message.editedAt = isoTime(row.editedAt);
+  if (row.deletedAt) message.deletedAt = isoTime(row.deletedAt);
+  return message;
+}

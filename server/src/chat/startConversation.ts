@@ -1,0 +1,48 @@
+import {getActiveUsers} from '../accounts/users';
+import type {Change} from '../platform/database/store';
+import {newId} from '../platform/newId';
+import {Refusal} from '../platform/refusal';
+import {join} from './membership';
+
+/** Returns the conversation's id. Two people have one direct chat, whoever starts it. */
+export async function startConversation(
+  change: Change,
+  creatorId: string,
+  {memberIds, name}: {memberIds: string[]; name?: string},
+) {
+  const {db} = change;
+  const everyone = [...new Set([creatorId, ...memberIds])];
+  if (everyone.length === 1) {
+    throw new Refusal('refused', 'Choose a colleague other than yourself', {
+      field: 'memberIds',
+    });
+  }
+  const directPair =
+    everyone.length === 2 ? everyone.toSorted().join(' ') : null;
+  if (directPair) {
+    const existing = await db
+      .selectFrom('conversations')
+      .select('id')
+      .where('directPair', '=', directPair)
+      .executeTakeFirst();
+    if (existing) return existing.id;
+  } else if (!name) {
+    throw new Refusal('invalid', 'name: Group name is required', {
+      field: 'name',
+    });
+  }
+
+  await getActiveUsers(db, everyone, 'memberIds');
+  const id = newId();
+  await db
+    .insertInto('conversations')
+    .values({
+      id,
+      name: directPair ? null : name,
+      directPair,
+      createdBy: creatorId,
+    })
+    .execute();
+  await join(change, id, everyone, directPair ? undefined : creatorId);
+  return id;
+}

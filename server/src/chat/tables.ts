@@ -1,0 +1,50 @@
+import type {Flag} from '../platform/database/tables';
+
+export interface MemberRow {
+  conversationId: string;
+  userId: string;
+  isAdmin: Flag;
+  muted: Flag;
+  joinedAt: number;
+  joinedAfterId: number;
+  lastReadId: number;
+  readAt: number | null;
+  readVersion: number | null;
+  /** Of the conversation as this member sees it. */
+  version: number;
+}
+
+export interface MessageRow {
+  /** The version at which it was sent. */
+  id: number;
+  conversationId: string;
+  senderId: string;
+  clientId: string;
+  sentAt: number;
+  /** Of its last edit, deletion or reaction. */
+  changedVersion: number | null;
+  editedAt: number | null;
+  deletedAt: number | null;
+  /** JSON: what happened, in a line that the server wrote. */
+  line: string | null;
+  /** JSON: the photo, quote and mentions that most messages lack. */
+  extras: string | null;
+  /** JSON: user ids by emoji. */
+  reactions: string | null;
+  searchText: string | null;
+  text: string | null;
+}
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    conversations: {
+      id: string;
+      name: string | null;
+      /** A direct chat's two user ids, sorted, so that each pair has one. Null for a group. */
+      directPair: string | null;
+      createdBy: string;
+    };
+    members: MemberRow;
+    messages: MessageRow;
+  }
+}

@@ -1,0 +1,11 @@
+import {accounts} from './accounts';
+import {chat} from './chat';
+import type {Migration} from './migration';
+import {platform} from './platform';
+
+/** Applied in the order of their names. One that has been released is never changed. */
+export const migrations: Record<string, Migration> = {
+  '001-platform': platform,
+  '002-accounts': accounts,
+  '003-chat': chat,
+};

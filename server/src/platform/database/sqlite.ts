@@ -1,0 +1,47 @@
+import Database from 'better-sqlite3';
+import {Kysely, SqliteDialect} from 'kysely';
+import {LRUCache} from 'lru-cache';
+import {join} from 'node:path';
+
+import type {DeliveryListener, Engine} from './engine';
+import type {Tables} from './tables';
+
+export function openSqlite(dataDir: string): Engine {
+  const file = new Database(join(dataDir, 'staffroom.db'));
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  // Deleted text is overwritten, not left behind in free space.
+  file.pragma('secure_delete = ON');
+
+  // Kysely prepares a statement each time that it runs it.
+  const statements = new LRUCache<string, Database.Statement>({
+    maxSize: 512 * 1024,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: sql => file.prepare(sql),
+  });
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({
+      database: {
+        prepare: sql => statements.memo(sql),
+        close: () => file.close(),
+      },
+    }),
+  });
+
+  let listener: DeliveryListener | undefined;
+  return {
+    dialect: 'sqlite',
+    db,
+    async commit(work) {
+      const delivery = await db.transaction().execute(work);
+      listener?.deliver(delivery);
+    },
+    announce: delivery => Promise.resolve(listener?.deliver(delivery)),
+    listen(given) {
+      listener = given;
+      return given.resumed();
+    },
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,21 @@
+import type {Kysely} from 'kysely';
+
+/** SQLite has no booleans, so both databases store 0 and 1. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** Each feature adds its own tables to this interface. Times are milliseconds since 1970. */
+export interface Tables {
+  /** One row: the newest version given out, and the epoch that it belongs to. */
+  counter: {epoch: string; version: number};
+  pastEpochs: {epoch: string; lastVersion: number};
+  idempotencyKeys: {
+    userId: string;
+    key: string;
+    requestHash: string;
+    reply: string;
+    at: number;
+  };
+}
+
+export type Db = Kysely<Tables>;

@@ -1,0 +1,30 @@
+import {ERROR_STATUS} from '@staffroom/protocol';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+
+import {Refusal, notFound, serverFault} from '../refusal';
+
+function toRefusal(error: FastifyError | Refusal) {
+  if (error instanceof Refusal) return error;
+  const {statusCode = 500} = error;
+  if (statusCode === 413)
+    return new Refusal('too_large', 'The request is too large');
+  // A library's 403 must not pass through, because the app signs out on ours.
+  if (statusCode === 403 || statusCode === 404) return notFound('address');
+  return statusCode < 500
+    ? new Refusal('invalid', error.message)
+    : serverFault();
+}
+
+/** Gives every failure the one error shape. */
+export function sendError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const {body} = toRefusal(error);
+  if (body.code === 'server_error')
+    request.log.error({err: error}, 'A request failed');
+  if (body.retryAfterMs)
+    reply.header('retry-after', Math.ceil(body.retryAfterMs / 1000));
+  reply.code(ERROR_STATUS[body.code]).type('application/json').send(body);
+}

@@ -1,0 +1,12 @@
+import type {ServerFrame} from '@staffroom/protocol';
+
+export type Audience = readonly string[] | 'everyone';
+
+export type LiveEvent =
+  {to: Audience; frame: ServerFrame} | {disconnect: string; sessionId?: string};
+
+/** What one commit has to tell connected clients. */
+export interface Delivery {
+  cursor?: string;
+  events: LiveEvent[];
+}

@@ -1,0 +1,82 @@
+import {userEndpoints} from '@staffroom/protocol';
+import {expect, test} from 'vitest';
+
+import {startCompany} from '../support/company';
+
+const change = (actor, {id}, body) =>
+  actor.attempt(userEndpoints.change, {params: {id}, body});
+
+test('only a super admin administers, and a new role holds from the next request', async () => {
+  const {admin, hire} = await startCompany();
+  const mo = await hire('Mo', {role: 'manager'});
+  const socket = await mo.connect();
+  expect((await change(mo, mo, {role: 'superAdmin'})).status).toBe(422);
+
+  await change(admin, mo, {role: 'superAdmin', isFieldStaff: true});
+  expect(
+    (await socket.next('user.update', ({user}) => user.isFieldStaff)).user.role,
+  ).toBe('superAdmin');
+  expect(
+    (await mo.attempt(userEndpoints.invite, {body: {email: 'a@example.com'}}))
+      .status,
+  ).toBe(200);
+});
+
+test('the last super admin stays one, even when two step down at once', async () => {
+  const {admin, hire} = await startCompany();
+  expect((await change(admin, admin, {active: false})).status).toBe(422);
+  expect((await change(admin, admin, {role: 'manager'})).status).toBe(422);
+
+  const other = await hire('Sam', {role: 'superAdmin'});
+  const answers = await Promise.all(
+    [admin, other].map(one => change(one, one, {role: 'employee'})),
+  );
+  expect(answers.map(answer => answer.status).sort()).toEqual([200, 422]);
+});
+
+test('a list is invited as far as it is good, and each bad line is named', async () => {
+  const {admin} = await startCompany();
+  const emails = [
+    'ana.silva@example.com',
+    'not an address',
+    'ANA.SILVA@example.com',
+    'Admin@example.com',
+    'a@b.com\nBcc: c@d.com',
+  ];
+  const {invited, refused} = await admin.call(userEndpoints.inviteMany, {
+    body: {people: emails.map(email => ({email})), role: 'manager'},
+  });
+
+  expect(invited).toMatchObject([{displayName: 'Ana Silva', role: 'manager'}]);
+  expect(refused.map(({email}) => email)).toEqual([
+    emails[1],
+    emails[3],
+    emails[4],
+  ]);
+  expect(refused[1].message).toContain('already invited');
+});
+
+test('people are paged by name, and found without case or accents', async () => {
+  const {admin} = await startCompany();
+  const names = ['Zoë Müller', 'Émile Roy', '田中花子', 'Bo Li'];
+  await admin.call(userEndpoints.inviteMany, {
+    body: {
+      people: names.map((displayName, index) => ({
+        displayName,
+        email: `p${index}@example.com`,
+      })),
+    },
+  });
+  const list = query => admin.call(userEndpoints.list, {query});
+  const namesOf = ({items}) => items.map(user => user.displayName);
+
+  const first = await list({limit: 2});
+  expect(namesOf(first)).toEqual(['Admin', 'Bo Li']);
+  expect(namesOf(await list({limit: 2, cursor: first.next}))).toEqual([
+    'Émile Roy',
+    'Zoë Müller',
+  ]);
+  expect(namesOf(await list({q: ' MULLER  zoe'}))).toEqual(['Zoë Müller']);
+  expect(namesOf(await list({q: '花'}))).toEqual(['田中花子']);
+  expect(namesOf(await list({q: '%'}))).toEqual([]);
+});
