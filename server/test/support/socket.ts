@@ -8,6 +8,7 @@ export async function openSocket(url, accessToken) {
   const ws = new WebSocket(
     `${url.replace('http', 'ws')}/ws?token=${accessToken}`,
   );
+  ws.setMaxListeners(0);
   const frames = [];
   const taken = new Set();
   const closed = new Promise(resolve => ws.on('close', resolve));
