@@ -2,10 +2,12 @@ import {accounts} from './accounts';
 import {chat} from './chat';
 import type {Migration} from './migration';
 import {platform} from './platform';
+import {tasks} from './tasks';
 
 /** Applied in the order of their names. One that has been released is never changed. */
 export const migrations: Record<string, Migration> = {
   '001-platform': platform,
   '002-accounts': accounts,
   '003-chat': chat,
+  '004-tasks': tasks,
 };

@@ -1,0 +1,67 @@
+import {taskEndpoints} from '@staffroom/protocol';
+import {expect, test} from 'vitest';
+
+import {startTeam} from './team';
+
+test('each view and filter shows its tasks, soonest due first', async () => {
+  const {company, mia, ana, ben, inHours, assign, act, list} =
+    await startTeam();
+  await assign({title: 'late', dueAt: inHours(9)});
+  await assign({
+    title: 'for Ben',
+    dueAt: inHours(5),
+    assigneeId: ben.id,
+    priority: 'high',
+  });
+  const soon = await assign(
+    {title: 'soon', dueAt: inHours(1), priority: 'high'},
+    company.admin,
+  );
+  await act(ana, soon, {action: 'accept'});
+  const titles = async (person, query) =>
+    (await list(person, query)).items.map(task => task.title);
+
+  expect(await titles(ana, {})).toEqual(['soon', 'late']);
+  expect(await titles(mia, {view: 'assignedByMe'})).toEqual([
+    'for Ben',
+    'late',
+  ]);
+  expect(await titles(ben, {view: 'team', status: '', priority: ''})).toEqual([
+    'soon',
+    'for Ben',
+    'late',
+  ]);
+  expect(await titles(ana, {status: 'accepted'})).toEqual(['soon']);
+  expect(
+    await titles(ana, {view: 'team', status: 'assigned', priority: 'high'}),
+  ).toEqual(['for Ben']);
+  expect(await list(ana, {priority: 'low'})).toEqual({
+    items: [],
+    next: null,
+    awaitingYou: 1,
+  });
+});
+
+test('paging repeats and skips nothing when due dates tie and a task arrives meanwhile', async () => {
+  const {ana, inHours, assign, list} = await startTeam();
+  const tasks = await Promise.all(Array.from({length: 7}, () => assign()));
+  let page = await list(ana, {limit: 3});
+  const seen = [...page.items];
+  await assign({dueAt: inHours(1)});
+  while (page.next) {
+    page = await list(ana, {limit: 3, cursor: page.next});
+    seen.push(...page.items);
+  }
+  expect(seen.map(task => task.id).sort()).toEqual(
+    tasks.map(task => task.id).sort(),
+  );
+});
+
+test('a bad query is refused by its field', async () => {
+  const {ana} = await startTeam();
+  for (const field of ['view', 'status', 'priority', 'cursor', 'limit']) {
+    expect(
+      await ana.attempt(taskEndpoints.list, {query: {[field]: 'nonsense'}}),
+    ).toMatchObject({status: 400, body: {field}});
+  }
+});
