@@ -75,6 +75,7 @@ export async function startServer({args = [], settings}: ServerOptions = {}) {
     /** The origin, without `/app/`. */
     url,
     output: () => output,
+    printed,
     stop,
     dispose,
     /** Comes back on the same port and data, whether it was running or stopped. */
