@@ -1,0 +1,185 @@
+import {chatEndpoints, syncEndpoint} from '@staffroom/protocol';
+import {selectHasOlder} from 'src/redux/live/chatSelectors';
+import {expect, test} from 'vitest';
+
+import {type Device, createDevice} from './support/device';
+import {twoColleagues} from './support/office';
+
+const numbers = (count: number) =>
+  Array.from({length: count}, (_, index) => String(index + 1));
+
+async function sendAll(device: Device, chat: string, texts: string[]) {
+  for (const text of texts) await device.send(chat, text);
+  await device.drained();
+}
+
+/** Runs `act` between the server's next catch-up page and the app hearing of it. */
+function duringNextPage(device: Device, act: () => Promise<void>) {
+  device.line.delayReply = async endpoint => {
+    if (endpoint !== syncEndpoint) return;
+    device.line.delayReply = async () => {};
+    await act();
+  };
+}
+
+test('250 missed messages and a live one during catch-up all show, in order', async () => {
+  const {ana, ben, chat} = await twoColleagues();
+  await ben.goOffline();
+  await sendAll(ana, chat, numbers(250));
+  duringNextPage(ben, async () => {
+    await ana.send(chat, '251');
+    await expect.poll(() => ben.texts(chat)).toEqual(['251']);
+  });
+
+  await ben.goOnline();
+
+  expect(ben.texts(chat)).toEqual(numbers(251));
+});
+
+test('a live message that overtakes a first catch-up page is kept', async () => {
+  const {ana, ben, chat, company, sessionOf} = await twoColleagues();
+  const newPhone = createDevice(company.url);
+  duringNextPage(newPhone, async () => {
+    await ana.send(chat, 'Quick');
+    await expect.poll(() => newPhone.texts(chat)).toEqual(['Quick']);
+  });
+
+  await newPhone.signIn(await sessionOf(ben));
+
+  expect(newPhone.texts(chat)).toEqual(['Quick']);
+});
+
+test('a heartbeat moves the cursor, and finds a frame that went missing', async () => {
+  const {ana, ben, chat} = await twoColleagues();
+  await ben.goOffline();
+  await ben.goOnline();
+  const {cursor} = ben.state().sync;
+  await ana.send(chat, '1');
+  await expect.poll(() => ben.texts(chat)).toEqual(['1']);
+  expect(ben.state().sync.cursor).toBe(cursor);
+  ben.clock.advance(20_000);
+  await expect.poll(() => ben.state().sync.cursor).not.toBe(cursor);
+
+  ben.line.dropsIncoming = frame =>
+    frame.type === 'message.new' && frame.message.text === '2';
+  await sendAll(ana, chat, ['2', '3']);
+  await expect.poll(() => ben.texts(chat)).toEqual(['1', '3']);
+  ben.refetched.length = 0;
+  ben.clock.advance(20_000);
+
+  await expect.poll(() => ben.texts(chat)).toEqual(['1', '2', '3']);
+  ben.clock.advance(1000);
+  expect(ben.refetched).toEqual([expect.arrayContaining(['tasks'])]);
+});
+
+test('a new phone shows the last message and the unread count, and pages back to the first', async () => {
+  const {ana, ben, chat, company, sessionOf} = await twoColleagues();
+  await sendAll(ana, chat, numbers(70));
+  const newPhone = createDevice(company.url);
+  await newPhone.signIn(await sessionOf(ben));
+  expect(newPhone.chats()).toMatchObject([
+    {latest: {text: '70'}, unreadCount: 70},
+  ]);
+
+  while (selectHasOlder(newPhone.state(), chat))
+    await newPhone.live.loadOlder(chat);
+
+  expect(newPhone.texts(chat)).toEqual(numbers(70));
+  expect(newPhone.chats()).toMatchObject([{unreadCount: 70}]);
+});
+
+test('cached chats read offline, capped, and history fills in the rest', async () => {
+  const {ana, ben, chat} = await twoColleagues();
+  await ben.goOffline();
+  await sendAll(ana, chat, numbers(130));
+  await ben.goOnline();
+  await ben.live.saveNow();
+  const {cursor} = ben.state().sync;
+  await ben.goOffline();
+
+  ben.relaunch();
+
+  await expect.poll(() => ben.texts(chat).at(-1)).toBe('130');
+  expect(ben.texts(chat).length).toBeLessThanOrEqual(100);
+  expect(ben.state().sync.cursor).toBe(cursor);
+  await ben.goOnline();
+  while (selectHasOlder(ben.state(), chat)) await ben.live.loadOlder(chat);
+  expect(ben.texts(chat)).toEqual(numbers(130));
+});
+
+test.each(['thread', 'manifest'])(
+  'nothing is missed after a refused write of the %s',
+  async part => {
+    const {ana, ben, chat} = await twoColleagues();
+    await ben.live.saveNow();
+    await ben.goOffline();
+    await sendAll(ana, chat, ['1']);
+    await ben.goOnline();
+    ben.disk.refuses = key => key.includes(part);
+    await ben.live.saveNow();
+
+    ben.relaunch();
+
+    await ben.becomes('online');
+    expect(ben.texts(chat)).toEqual(['1']);
+  },
+);
+
+test('a cursor is not believed once another tab has written older records under it', async () => {
+  const {ana, ben, chat, company, sessionOf} = await twoColleagues();
+  const otherTab = createDevice(company.url, ben.disk);
+  await otherTab.signIn(await sessionOf(ben));
+  await otherTab.goOffline();
+  await sendAll(ana, chat, ['1']);
+  await ben.goOffline();
+  await ben.goOnline();
+  await ben.live.saveNow();
+  ben.disk.refuses = key => key.includes('manifest');
+  await otherTab.live.saveNow();
+
+  ben.relaunch();
+
+  await ben.becomes('online');
+  expect(ben.texts(chat)).toEqual(['1']);
+});
+
+test('a history page that arrives after its reader has signed out is ignored', async () => {
+  const {ana, ben, chat, company, sessionOf} = await twoColleagues();
+  await sendAll(ana, chat, numbers(5));
+  const phone = createDevice(company.url);
+  await phone.signIn(await sessionOf(ben));
+  phone.line.delayReply = async endpoint => {
+    if (endpoint !== chatEndpoints.history) return;
+    await phone.signOut();
+    await phone.signIn(await sessionOf(ana));
+  };
+
+  await phone.live.loadOlder(chat);
+
+  expect(phone.texts(chat)).toEqual(['5']);
+});
+
+test('after a restore from backup, a phone starts afresh and keeps its outbox', async () => {
+  const {ana, ben, chat, company} = await twoColleagues();
+  await sendAll(ana, chat, ['Before']);
+  const backup = await company.backUp();
+  for (const device of [ana, ben]) {
+    await device.goOffline();
+    await device.goOnline();
+  }
+  await sendAll(ana, chat, ['Undone', 'Undone too']);
+  await ben.goOffline();
+  await ben.goOnline();
+  await ben.goOffline();
+  await ana.goOffline();
+  await ben.send(chat, 'Queued');
+
+  await company.restore(backup);
+  await ana.goOnline();
+  await sendAll(ana, chat, ['After']);
+  await ben.goOnline();
+
+  await ben.drained();
+  while (selectHasOlder(ben.state(), chat)) await ben.live.loadOlder(chat);
+  expect(ben.texts(chat)).toEqual(['Before', 'After', 'Queued']);
+});
