@@ -13,6 +13,9 @@ import {useProvided} from './useProvided';
 
 type Controls = {open: (request: SheetRequest) => void; close: () => void};
 
+// `inert` keeps a browser's Tab key inside the sheet.
+const COVERED = {'aria-hidden': true, inert: true};
+
 const SheetContext = createContext<Controls | null>(null);
 
 export const useSheet = () => useProvided(SheetContext);
@@ -42,7 +45,10 @@ export function SheetProvider({children}: PropsWithChildren) {
 
   return (
     <SheetContext value={controls}>
-      <View aria-hidden={!!request} collapsable={false} style={styles.beneath}>
+      <View
+        {...(request && COVERED)}
+        collapsable={false}
+        style={styles.beneath}>
         {children}
       </View>
       {request && <Sheet key={key} {...request} onClose={controls.close} />}

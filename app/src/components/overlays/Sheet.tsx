@@ -67,6 +67,9 @@ export function Sheet({title, content, tall, flush = tall, onClose}: Props) {
       accessibilityRole="none"
       accessibilityLabel={null}
       enablePanDownToClose
+      // Room to overdrag lies below the window, and a browser scrolls into it when a field takes focus.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableDynamicSizing={!tall}
       enableContentPanningGesture={!tall}
       snapPoints={tall ? [height * TALLEST] : undefined}
