@@ -93,6 +93,8 @@ export default defineConfig(
         'error',
         {checksVoidReturn: {attributes: false}},
       ],
+      // zod's transforms give up by returning `z.NEVER`.
+      '@typescript-eslint/no-unsafe-never': 'off',
       // Limits count code points, which is what spreading a string gives.
       '@typescript-eslint/no-misused-spread': ['error', {allow: ['string']}],
       '@typescript-eslint/restrict-template-expressions': [
