@@ -96,12 +96,13 @@ export async function listUsers(
     .selectFrom('users')
     .selectAll()
     .where(containsWords('searchText', query.q ?? ''))
-    .where(({eb, selectFrom}) =>
+    .where(eb =>
       after
         ? eb(
             eb.refTuple('searchText', 'id'),
             '>',
-            selectFrom('users')
+            eb
+              .selectFrom('users')
               .select(['searchText', 'id'])
               .where('id', '=', after)
               .$asTuple('searchText', 'id'),

@@ -21,9 +21,9 @@ export async function getMembership(
 export async function memberIdsOf(db: Db, conversationIds: string[]) {
   const rows = await db
     .selectFrom('members')
-    .select(({fn, val}) => [
+    .select(eb => [
       'conversationId',
-      fn.agg<string>('string_agg', ['userId', val(' ')]).as('userIds'),
+      eb.fn.agg<string>('string_agg', ['userId', eb.val(' ')]).as('userIds'),
     ])
     .where('conversationId', 'in', [...new Set(conversationIds)])
     .groupBy('conversationId')

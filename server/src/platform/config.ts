@@ -11,7 +11,7 @@ const timeZone = z.string().transform((zone, context) => {
       .timeZone;
   } catch {
     context.addIssue('must be an IANA zone, such as Europe/London');
-    return z.NEVER;
+    return zone;
   }
 });
 

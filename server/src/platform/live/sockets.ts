@@ -24,7 +24,7 @@ const ignore = () => {};
 
 function refuseUpgrade(stream: Duplex, {body}: Refusal) {
   const status = ERROR_STATUS[body.code];
-  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Type: application/json`;
+  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ''}\r\nConnection: close\r\nContent-Type: application/json`;
   stream.end(`${head}\r\n\r\n${JSON.stringify(body)}`, () => stream.destroy());
 }
 
