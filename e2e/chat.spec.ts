@@ -5,6 +5,19 @@ import {expect, test} from './support';
 const bubble = (page: Page, text: string) =>
   page.getByRole('article').filter({hasText: text});
 
+/** The list reuses its rows, so their order in the page is not their order on screen. */
+const textsFromTheTop = (page: Page) =>
+  page
+    .getByRole('article')
+    .evaluateAll(bubbles =>
+      bubbles
+        .sort(
+          (a, b) =>
+            a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+        )
+        .map(one => one.firstElementChild?.textContent),
+    );
+
 async function startChat(page: Page, name: string) {
   await page.getByRole('button', {name: 'New chat'}).click();
   await page.getByRole('button', {name}).click();
@@ -41,11 +54,9 @@ test('two people chat live, and it is all there after a restart', async ({
 
   for (const page of [mia, omar]) {
     await page.reload();
-    await expect(page.getByRole('article')).toHaveText([
-      /Is the van loaded/,
-      /Nearly/,
-      /Done now/,
-    ]);
+    await expect
+      .poll(() => textsFromTheTop(page))
+      .toEqual(['Is the van loaded?', 'Nearly', 'Done now']);
   }
   await omar.getByRole('button', {name: 'Back'}).click();
   await expect(

@@ -80,8 +80,8 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
     get live() {
       return app.live;
     },
-    get client() {
-      return app.client;
+    get store() {
+      return app.store;
     },
     chats: () => selectChats(state()),
     texts: (chatId: string) => entries(chatId).map(entry => entry.text),
