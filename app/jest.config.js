@@ -1,0 +1,19 @@
+const SHIPPED_UNCOMPILED =
+  'react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|immer|@reduxjs|react-redux|uuid|emoji-regex';
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phone.ts'],
+  moduleNameMapper: {
+    '^src/(.*)$': '<rootDir>/src/$1',
+    // Their Node builds make real connections, so the screens can talk to a real server.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED})`],
+  // The first test compiles the whole app.
+  testTimeout: 120_000,
+};

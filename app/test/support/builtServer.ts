@@ -1,0 +1,44 @@
+import {waitFor} from '@testing-library/react-native';
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+export const ADMIN_EMAIL = 'admin@example.com';
+
+/** The real server as a child process, since Jest's phone environment cannot load it. */
+export async function startBuiltServer() {
+  const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'staffroom-screens-'));
+  const child = spawn(
+    process.execPath,
+    [path.join(__dirname, '../../../server/dist/main.js')],
+    {
+      env: {DATA_DIR, ADMIN_EMAIL, PORT: '0'},
+    },
+  );
+  let output = '';
+  child.stdout.on('data', text => (output += text));
+  child.stderr.on('data', text => (output += text));
+
+  const printed = (pattern: RegExp) =>
+    waitFor(() => {
+      expect(output).toMatch(pattern);
+      return pattern.exec(output)![1]!;
+    });
+
+  return {
+    url: await printed(/running at (\S+)\/app\//),
+    /** Each code is given once. */
+    async nextCode() {
+      const code = await printed(/Mail to \S+: .*?(\d{6})/);
+      output = '';
+      return code;
+    },
+    async stop() {
+      child.kill();
+      await once(child, 'close');
+      rmSync(DATA_DIR, {recursive: true, force: true});
+    },
+  };
+}

@@ -1,0 +1,37 @@
+// Stands in for what only a phone has.
+import {configure} from '@testing-library/react-native';
+
+configure({asyncUtilTimeout: 30_000});
+
+Object.assign(globalThis, {WebSocket: require('ws')});
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  getRandomValues: require('node:crypto').randomFillSync,
+}));
+jest.mock('react-native-keychain', () => {
+  const entries = new Map();
+  return {
+    ACCESSIBLE: {},
+    STORAGE_TYPE: {},
+    getGenericPassword: async ({service}: any) => entries.get(service) ?? false,
+    setGenericPassword: async (
+      username: string,
+      password: string,
+      {service}: any,
+    ) => entries.set(service, {username, password}),
+    resetGenericPassword: async ({service}: any) => entries.delete(service),
+  };
+});
