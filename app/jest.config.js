@@ -14,6 +14,8 @@ module.exports = {
     '^ws$': require.resolve('ws'),
   },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED})`],
+  // After a failure the app may still be signed in, and would go on reconnecting.
+  forceExit: true,
   // The first test compiles the whole app.
   testTimeout: 120_000,
 };

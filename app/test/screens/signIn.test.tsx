@@ -11,6 +11,8 @@ import {ADMIN_EMAIL, startBuiltServer} from '../support/builtServer';
 
 let server: Awaited<ReturnType<typeof startBuiltServer>>;
 beforeAll(async () => {
+  // A real server answers when it likes, so its updates cannot be wrapped in act().
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   server = await startBuiltServer();
 });
 afterAll(() => server.stop());
@@ -18,7 +20,11 @@ afterAll(() => server.stop());
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const press = async (name: string) =>
-  fireEvent.press((await screen.findAllByRole('button', {name})).at(-1)!);
+  fireEvent.press(
+    (await screen.findAllByRole('button', {name: new RegExp(`${name}$`)})).at(
+      -1,
+    )!,
+  );
 
 test('a new phone finds its server, signs in and signs out', async () => {
   render(<App />);

@@ -35,7 +35,7 @@ export function SetUpScreen({route, navigation}: ScreenProps<'SetUp'>) {
     <WelcomeLayout
       background="setUp"
       title="Set up Staffroom"
-      explanation="You will be the first super admin, who invites everyone else."
+      explanation="You will be your company’s first super admin. Once you are in, invite everyone else from your profile."
       problem={token ? errors.root?.message : CUT_SHORT}
       buttons={
         <>

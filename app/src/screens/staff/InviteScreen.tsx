@@ -53,7 +53,7 @@ export function InviteScreen({navigation}: ScreenProps<'Invite'>) {
       />
       <NotInvited entries={form.notInvited} />
       <StandingFields value={form.standing} onChange={form.changeStanding} />
-      <InviteePreview people={people} />
+      {form.notInvited.length === 0 && <InviteePreview people={people} />}
     </FormScreen>
   );
 }

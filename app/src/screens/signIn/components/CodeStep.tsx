@@ -48,6 +48,15 @@ export function CodeStep({email, onChangeEmail}: Props) {
       title="Check your e-mail"
       explanation={`Enter the ${LIMITS.codeDigits}-digit code that we sent to ${email}`}
       problem={(errors.code ?? errors.email ?? errors.root)?.message}
+      remedy={
+        <ResendButton
+          email={email}
+          onSent={() => {
+            form.clearErrors();
+            startAgain();
+          }}
+        />
+      }
       buttons={
         <>
           <Button label="Sign in" loading={isSubmitting} onPress={submit} />
@@ -66,13 +75,6 @@ export function CodeStep({email, onChangeEmail}: Props) {
           form.clearErrors();
         }}
         onFilled={submit}
-      />
-      <ResendButton
-        email={email}
-        onSent={() => {
-          form.clearErrors();
-          startAgain();
-        }}
       />
     </WelcomeLayout>
   );

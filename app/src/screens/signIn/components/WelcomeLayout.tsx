@@ -7,7 +7,7 @@ import {type ColorName, column, sizes, spacing} from 'src/theme';
 
 import {WelcomeArtwork} from './WelcomeArtwork';
 
-const ARTWORK_SHARE = 0.26;
+const ARTWORK_SHARE = 0.28;
 /** Below this window height the artwork would push the fields out of sight. */
 const SHORTEST_WITH_ARTWORK = 640;
 
@@ -18,6 +18,8 @@ type Props = {
   /** A failure that belongs to no one field. */
   problem?: string | null;
   children: ReactNode;
+  /** A way out of the problem, shown beneath it. */
+  remedy?: ReactNode;
   buttons: ReactNode;
 };
 
@@ -27,6 +29,7 @@ export function WelcomeLayout({
   background = 'signIn',
   problem,
   children,
+  remedy,
   buttons,
 }: Props) {
   const {height} = useWindowDimensions();
@@ -48,6 +51,7 @@ export function WelcomeLayout({
       </View>
       {children}
       {!!problem && <Banner inset tone="danger" message={problem} />}
+      {remedy}
     </FormScreen>
   );
 }
@@ -55,7 +59,7 @@ export function WelcomeLayout({
 const styles = StyleSheet.create({
   narrow: {...column, maxWidth: sizes.dialog},
   content: {
-    justifyContent: 'center',
+    paddingTop: spacing.xxl,
     maxWidth: sizes.dialog + 2 * spacing.gutter,
   },
   heading: {gap: spacing.sm, marginBottom: spacing.sm},
