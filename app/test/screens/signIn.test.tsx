@@ -19,12 +19,14 @@ afterAll(() => server.stop());
 
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name: string) =>
-  fireEvent.press(
-    (await screen.findAllByRole('button', {name: new RegExp(`${name}$`)})).at(
-      -1,
-    )!,
-  );
+
+/** The last match is the topmost. A name may start with its icon's glyph. */
+async function press(name: string) {
+  const buttons = await screen.findAllByRole('button', {
+    name: new RegExp(`${name}$`),
+  });
+  fireEvent.press(buttons.at(-1)!);
+}
 
 test('a new phone finds its server, signs in and signs out', async () => {
   render(<App />);
