@@ -4,6 +4,10 @@ import {SECOND} from './platform/clock';
 import {StartError, readConfig} from './platform/config';
 import {startServer} from './server';
 
+// Under npm one Ctrl-C arrives twice, from the terminal and from npm, and
+// close-with-grace would take the second as an order to exit at once.
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+
 async function serve() {
   const config = readConfig(process.env);
   const server = await startServer(config);
@@ -27,10 +31,16 @@ async function start(command: string | undefined) {
 
 try {
   const {url, notes, close} = await start(process.argv[2]);
-  closeWithGrace({delay: 10 * SECOND}, async ({err}) => {
-    if (err) console.error(err);
-    await close();
-  });
+  const shutdown = closeWithGrace(
+    {delay: 10 * SECOND, skip: [...STOP_SIGNALS]},
+    async ({err}) => {
+      if (err) console.error(err);
+      await close();
+    },
+  );
+  const stop = new AbortController();
+  stop.signal.addEventListener('abort', () => shutdown.close());
+  for (const signal of STOP_SIGNALS) process.on(signal, () => stop.abort());
   console.log(
     ['', ...notes, `Staffroom is running at ${url}/app/`, ''].join('\n'),
   );
