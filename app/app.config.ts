@@ -1,4 +1,5 @@
 import type {ExpoConfig} from 'expo/config';
+import {AndroidConfig, withGradleProperties} from 'expo/config-plugins';
 
 const applicationId = process.env.APP_ID ?? 'app.staffroom';
 
@@ -20,4 +21,12 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// Android gives AsyncStorage 6 MB unless told otherwise, and a full store could not queue a message.
+export default withGradleProperties(config, gradle => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradle.modResults,
+    'AsyncStorage_db_size_in_MB',
+    '100',
+  );
+  return gradle;
+});

@@ -4,7 +4,7 @@ import {CountBadge} from 'src/components/badges/CountBadge';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Icon} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
-import {borders, colors, column, sizes, spacing} from 'src/theme';
+import {borders, colors, column, radii, sizes, spacing} from 'src/theme';
 
 import type {TabRoute} from '../types';
 
@@ -58,9 +58,11 @@ function Tab({name, icon, useBadge = () => 0, selected, onPress}: TabProps) {
         numberOfLines={1}>
         {name}
       </Text>
-      <View style={styles.badge}>
-        <CountBadge count={count} />
-      </View>
+      {count > 0 && (
+        <View style={styles.badge}>
+          <CountBadge count={count} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -80,8 +82,11 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: spacing.xxs,
+    top: 0,
     left: '50%',
-    marginLeft: spacing.sm,
+    marginLeft: spacing.xs,
+    padding: borders.outline,
+    borderRadius: radii.round,
+    backgroundColor: colors.white,
   },
 });
