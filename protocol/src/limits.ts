@@ -9,6 +9,7 @@ export const LIMITS = {
   invitesAtOnce: 500,
   codeDigits: 6,
   messageText: 4000,
+  reactionsPerPerson: 20,
   groupName: 80,
   groupColleagues: 100,
   taskTitle: 150,

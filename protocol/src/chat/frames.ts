@@ -5,7 +5,8 @@ import {idField} from '../fields';
 import {LIMITS} from '../limits';
 import {optionalText} from '../text';
 import {conversationSchema} from './conversations';
-import {messageSchema} from './messages';
+import {messageIdField, messageSchema} from './messages';
+import {emojiField, reactionsSchema} from './reactions';
 
 export const messageTextField = optionalText('A message', LIMITS.messageText);
 
@@ -13,13 +14,47 @@ export const clientIdField = z
   .string()
   .regex(/^[!-~]{1,100}$/, 'Not a valid clientId');
 
+const mentionIds = z.array(idField).max(LIMITS.groupColleagues).optional();
+
+/** With a `clientId`, a frame is acknowledged, and a repeat of it changes nothing. */
+const acknowledged = {clientId: clientIdField.optional()};
+
 export const chatClientFrames = [
   z.object({
     type: z.literal('message.send'),
     clientId: clientIdField,
     conversationId: idField,
-    text: messageTextField.optional(),
+    text: messageTextField.nullish(),
+    imageKey: idField.nullish(),
+    replyToId: messageIdField.optional(),
+    mentionIds,
   }),
+  z.object({
+    type: z.literal('message.edit'),
+    ...acknowledged,
+    messageId: messageIdField,
+    text: messageTextField,
+    mentionIds,
+  }),
+  z.object({
+    type: z.literal('message.delete'),
+    ...acknowledged,
+    messageId: messageIdField,
+  }),
+  z.object({
+    type: z.literal('message.react'),
+    ...acknowledged,
+    messageId: messageIdField,
+    emoji: emojiField,
+    on: z.boolean(),
+  }),
+  z.object({
+    type: z.literal('read.mark'),
+    ...acknowledged,
+    conversationId: idField,
+    lastReadMessageId: messageIdField,
+  }),
+  z.object({type: z.literal('typing'), conversationId: idField}),
 ] as const;
 
 export const chatServerFrames = [
@@ -42,5 +77,30 @@ export const chatServerFrames = [
   z.object({
     type: z.literal('conversation.update'),
     conversation: conversationSchema,
+  }),
+  z.object({
+    type: z.literal('conversation.removed'),
+    conversationId: z.string(),
+    version: z.number(),
+  }),
+  z.object({type: z.literal('message.update'), message: messageSchema}),
+  z.object({
+    type: z.literal('reaction.update'),
+    messageId: z.string(),
+    reactions: reactionsSchema,
+    /** The whole message, so that a client can keep the newest copy whatever order they come in. */
+    message: messageSchema,
+  }),
+  z.object({
+    type: z.literal('read.update'),
+    conversationId: z.string(),
+    userId: z.string(),
+    lastReadMessageId: z.string(),
+    at: z.string(),
+  }),
+  z.object({
+    type: z.literal('typing'),
+    conversationId: z.string(),
+    userId: z.string(),
   }),
 ] as const;

@@ -1,5 +1,8 @@
 import {z} from 'zod';
 
+import {photoSizeSchema} from '../media';
+import {reactionsSchema} from './reactions';
+
 /**
  * A message's id is the server's counter in decimal, so ids order a conversation.
  * Compare them as numbers. `0` stands for "before every message".
@@ -23,10 +26,6 @@ export const chatLineSchema = z.discriminatedUnion('kind', [
 ]);
 export type ChatLine = z.infer<typeof chatLineSchema>;
 
-/** Who reacted, by emoji. */
-export const reactionsSchema = z.record(z.string(), z.array(z.string()));
-export type Reactions = z.infer<typeof reactionsSchema>;
-
 export const messageSchema = z.object({
   id: z.string(),
   conversationId: z.string(),
@@ -39,7 +38,7 @@ export const messageSchema = z.object({
   status: z.literal('sent'),
   /** Rises with every edit, deletion and reaction, so that the newer of two copies can be told. */
   version: z.number(),
-  imageSize: z.object({width: z.number(), height: z.number()}).optional(),
+  imageSize: photoSizeSchema.optional(),
   /** Only the id travels, so each viewer resolves a quote with their own access. */
   replyToId: z.string().optional(),
   mentionIds: z.array(z.string()).optional(),

@@ -3,15 +3,14 @@ import type {ParsedInputOf, userEndpoints} from '@staffroom/protocol';
 import type {Change} from '../platform/database/store';
 import {flag} from '../platform/database/tables';
 import {Refusal} from '../platform/refusal';
-import {endAllSessions} from './sessions';
-import {getUser, saveUser} from './users';
+import type {UserRow} from './tables';
+import {saveUser} from './users';
 
 export async function changeUser(
   change: Change,
-  id: string,
+  before: UserRow,
   wanted: ParsedInputOf<typeof userEndpoints.change>['body'],
 ) {
-  const before = await getUser(change.db, id);
   const user = await saveUser(change, {
     ...before,
     displayName: wanted.displayName ?? before.displayName,
@@ -34,6 +33,5 @@ export async function changeUser(
     );
   }
 
-  if (!user.active) await endAllSessions(change, id);
   return user;
 }

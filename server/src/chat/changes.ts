@@ -2,6 +2,7 @@ import type {ChangeSource} from '../platform/feature';
 import {describeConversations} from './conversations';
 import {messagesVisibleTo} from './membership';
 import {toMessage} from './messages';
+import {toReadUpdate} from './readMarks';
 
 const changedConversations: ChangeSource = async (
   db,
@@ -50,4 +51,68 @@ const newMessages: ChangeSource = async (
   }));
 };
 
-export const chatChanges = [changedConversations, newMessages];
+const changedMessages: ChangeSource = async (
+  db,
+  {userId, eventsAfter, upTo, limit},
+) => {
+  const rows = await messagesVisibleTo(db, userId)
+    .selectAll('messages')
+    .where('messages.changedVersion', '>', eventsAfter)
+    .where('messages.changedVersion', '<=', upTo)
+    .orderBy('messages.changedVersion')
+    .limit(limit)
+    .execute();
+  return rows
+    .map(toMessage)
+    .map(message => ({
+      version: message.version,
+      frame: {type: 'message.update', message},
+    }));
+};
+
+const readMarks: ChangeSource = async (
+  db,
+  {userId, eventsAfter, upTo, limit},
+) => {
+  const rows = await db
+    .selectFrom('members as me')
+    .innerJoin('members', 'members.conversationId', 'me.conversationId')
+    .selectAll('members')
+    .where('me.userId', '=', userId)
+    .where('members.readVersion', '>', eventsAfter)
+    .where('members.readVersion', '<=', upTo)
+    .orderBy('members.readVersion')
+    .limit(limit)
+    .execute();
+  return rows.map(row => ({
+    version: row.readVersion ?? 0,
+    frame: toReadUpdate(row),
+  }));
+};
+
+const departures: ChangeSource = async (
+  db,
+  {userId, eventsAfter, upTo, limit},
+) => {
+  const rows = await db
+    .selectFrom('departures')
+    .select(['conversationId', 'version'])
+    .where('userId', '=', userId)
+    .where('version', '>', eventsAfter)
+    .where('version', '<=', upTo)
+    .orderBy('version')
+    .limit(limit)
+    .execute();
+  return rows.map(row => ({
+    version: row.version,
+    frame: {type: 'conversation.removed', ...row},
+  }));
+};
+
+export const chatChanges = [
+  changedConversations,
+  departures,
+  newMessages,
+  changedMessages,
+  readMarks,
+];

@@ -1,50 +1,108 @@
 import {chatEndpoints} from '@staffroom/protocol';
 
-import {groupCommit} from '../platform/database/groupCommit';
-import type {Feature, Platform} from '../platform/feature';
+import {type Db, flag} from '../platform/database/tables';
+import type {Caller, Feature, Platform} from '../platform/feature';
 import {createRateLimit} from '../platform/rateLimit';
 import {chatChanges} from './changes';
 import {describeConversation, listConversations} from './conversations';
-import {readHistory} from './history';
-import {sendMessages} from './sendMessages';
+import {chatFrames} from './frames';
+import {
+  type GroupAction,
+  addMembers,
+  removeMember,
+  rename,
+  replaceDeactivatedAdmin,
+  setAdmin,
+} from './groups';
+import {readHistory, searchMessages} from './history';
+import {
+  findVisibleMessage,
+  getVisibleMessage,
+  updateMember,
+} from './membership';
+import {toMessage} from './messages';
 import {startConversation} from './startConversation';
 
-export function chat({store, clock, config}: Platform): Feature {
-  const takeMessage = createRateLimit(
-    clock,
-    config.MESSAGES_PER_MINUTE,
-    'messages',
-  );
-  const send = groupCommit(store, sendMessages);
+const SEARCHES_PER_MINUTE = 120;
+
+interface ConversationCall {
+  caller: Caller;
+  params: {id: string};
+}
+
+const actionOf = ({caller, params}: ConversationCall): GroupAction => ({
+  id: params.id,
+  actorId: caller.id,
+});
+
+// Read afresh, because a reply kept for repeats would hold the last message after its deletion.
+const asItStands = (db: Db, {caller, params}: ConversationCall) =>
+  describeConversation(db, caller.id, params.id);
+
+export function chat(platform: Platform): Feature {
+  const {store, clock} = platform;
+  const takeSearch = createRateLimit(clock, SEARCHES_PER_MINUTE, 'searches');
 
   return {
-    routes({handle, write}) {
-      write(chatEndpoints.start, async (change, {caller, body}) =>
-        describeConversation(
-          change.db,
-          caller.id,
-          await startConversation(change, caller.id, body),
-        ),
+    routes({handle, write, writeThenRead}) {
+      writeThenRead(
+        chatEndpoints.start,
+        (change, {caller, body}) => startConversation(change, caller.id, body),
+        (db, {caller}, id) => asItStands(db, {caller, params: {id}}),
       );
+      writeThenRead(
+        chatEndpoints.rename,
+        (change, call) => rename(change, actionOf(call), call.body.name),
+        asItStands,
+      );
+      writeThenRead(
+        chatEndpoints.mute,
+        (change, {caller, params, body}) =>
+          updateMember(change, params.id, caller.id, {muted: flag(body.muted)}),
+        asItStands,
+      );
+      writeThenRead(
+        chatEndpoints.addMembers,
+        (change, call) =>
+          addMembers(change, actionOf(call), call.body.memberIds),
+        asItStands,
+      );
+      writeThenRead(
+        chatEndpoints.setAdmin,
+        (change, call) =>
+          setAdmin(
+            change,
+            actionOf(call),
+            call.params.userId,
+            call.body.isAdmin,
+          ),
+        asItStands,
+      );
+      write(chatEndpoints.removeMember, async (change, call) => {
+        await removeMember(change, actionOf(call), call.params.userId);
+        return {};
+      });
+
       handle(chatEndpoints.list, ({caller, query}) =>
         listConversations(store.db, caller.id, query),
       );
-      handle(chatEndpoints.history, ({caller, params, query}) =>
-        readHistory(store.db, caller.id, params.id, query),
+      handle(chatEndpoints.history, call =>
+        readHistory(store.db, call.caller.id, call),
       );
+      handle(chatEndpoints.message, async ({caller, params}) =>
+        toMessage(await getVisibleMessage(store.db, caller.id, params.id)),
+      );
+      handle(chatEndpoints.search, ({caller, query}) => {
+        takeSearch(caller.id);
+        return searchMessages(store, caller.id, query);
+      });
     },
-    frames: {
-      async 'message.send'(frame, client) {
-        takeMessage(client.userId);
-        const message = await send({senderId: client.userId, frame});
-        client.send({
-          type: 'message.ack',
-          clientId: frame.clientId,
-          id: message.id,
-          message,
-        });
-      },
-    },
+    frames: chatFrames(platform),
     changes: chatChanges,
+    whenDeactivated: replaceDeactivatedAdmin,
+    photoViewers: {
+      message: async (db, caller, id) =>
+        (await findVisibleMessage(db, caller.id, id)) !== undefined,
+    },
   };
 }

@@ -1,6 +1,7 @@
 import type {Change} from '../platform/database/store';
 import {type Db, flag} from '../platform/database/tables';
 import {notFound} from '../platform/refusal';
+import type {MemberRow} from './tables';
 
 export async function getMembership(
   db: Db,
@@ -39,6 +40,25 @@ export const messagesVisibleTo = (db: Db, userId: string) =>
     .where('members.userId', '=', userId)
     .whereRef('messages.id', '>', 'members.joinedAfterId');
 
+export const findVisibleMessage = (db: Db, userId: string, messageId: string) =>
+  messagesVisibleTo(db, userId)
+    .selectAll('messages')
+    .where('messages.id', '=', Number(messageId))
+    .executeTakeFirst();
+
+export async function getVisibleMessage(
+  db: Db,
+  userId: string,
+  messageId: string,
+) {
+  const row = await findVisibleMessage(db, userId, messageId);
+  if (!row) throw notFound('message');
+  return row;
+}
+
+export const membersOf = async (db: Db, conversationId: string) =>
+  (await memberIdsOf(db, [conversationId])).get(conversationId) ?? [];
+
 export async function join(
   change: Change,
   conversationId: string,
@@ -61,5 +81,36 @@ export async function join(
       })),
     )
     .execute();
+  await change.db
+    .deleteFrom('departures')
+    .where('conversationId', '=', conversationId)
+    .where('userId', 'in', userIds)
+    .execute();
   change.send(userIds, {type: 'sync'});
+}
+
+export async function updateMember(
+  change: Change,
+  conversationId: string,
+  userId: string,
+  fields: Partial<Pick<MemberRow, 'isAdmin' | 'muted'>>,
+) {
+  await change.db
+    .updateTable('members')
+    .set({...fields, version: change.nextVersion()})
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', userId)
+    .execute();
+  change.send([userId], {type: 'sync'});
+}
+
+/** The conversation of each of these messages that exists, by message id. */
+export async function conversationsOfMessages(db: Db, messageIds: string[]) {
+  if (messageIds.length === 0) return new Map<string, string>();
+  const rows = await db
+    .selectFrom('messages')
+    .select(['id', 'conversationId'])
+    .where('id', 'in', messageIds.map(Number))
+    .execute();
+  return new Map(rows.map(row => [String(row.id), row.conversationId]));
 }

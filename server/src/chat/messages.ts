@@ -1,6 +1,12 @@
-import type {ChatLine, Message, Reactions} from '@staffroom/protocol';
+import {
+  type ChatLine,
+  type Message,
+  type Reactions,
+  foldText,
+} from '@staffroom/protocol';
 
 import {isoTime} from '../platform/clock';
+import {Refusal} from '../platform/refusal';
 import type {MessageRow} from './tables';
 
 export type MessageExtras = Partial<
@@ -32,3 +38,29 @@ export function toMessage(row: NewMessageRow): Message {
   if (row.deletedAt) message.deletedAt = isoTime(row.deletedAt);
   return message;
 }
+
+/** The columns that hold what a person sent. */
+export function contentColumns(
+  text: string | null | undefined,
+  extras: MessageExtras,
+) {
+  const json = JSON.stringify(extras);
+  return {
+    text: text || null,
+    searchText: text ? foldText(text) : null,
+    extras: json === '{}' ? null : json,
+  };
+}
+
+/** Only members can be mentioned. */
+export function mentionsAmong(
+  memberIds: string[],
+  mentionIds: string[] | undefined,
+) {
+  const mentioned =
+    mentionIds && memberIds.filter(id => mentionIds.includes(id));
+  return mentioned?.length ? mentioned : undefined;
+}
+
+export const emptyMessage = () =>
+  new Refusal('invalid', 'text: A message cannot be empty', {field: 'text'});

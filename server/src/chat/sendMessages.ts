@@ -1,15 +1,18 @@
-import {
-  type ClientFrame,
-  type FrameOf,
-  type Message,
-  foldText,
-} from '@staffroom/protocol';
+import type {ClientFrame, FrameOf, Message} from '@staffroom/protocol';
 
+import {attach, findPhotos, notOwnPhoto} from '../media/attachments';
+import type {Attachment} from '../media/tables';
 import type {Change} from '../platform/database/store';
 import type {Db} from '../platform/database/tables';
-import {Refusal, notFound} from '../platform/refusal';
-import {memberIdsOf} from './membership';
-import {type NewMessageRow, toMessage} from './messages';
+import {type Refusal, notFound} from '../platform/refusal';
+import {conversationsOfMessages, memberIdsOf} from './membership';
+import {
+  type NewMessageRow,
+  contentColumns,
+  emptyMessage,
+  mentionsAmong,
+  toMessage,
+} from './messages';
 
 export interface Send {
   senderId: string;
@@ -19,15 +22,11 @@ export interface Send {
 const identity = (senderId: string, clientId: string) =>
   `${senderId} ${clientId}`;
 
-async function alreadyStored(db: Db, sends: Send[]) {
+async function alreadyStored(db: Db, clientIds: string[]) {
   const rows = await db
     .selectFrom('messages')
     .selectAll()
-    .where(
-      'clientId',
-      'in',
-      sends.map(send => send.frame.clientId),
-    )
+    .where('clientId', 'in', clientIds)
     .execute();
   return new Map(
     rows.map(row => [identity(row.senderId, row.clientId), toMessage(row)]),
@@ -40,41 +39,64 @@ export async function sendMessages(
   sends: Send[],
 ): Promise<(Message | Refusal)[]> {
   const {db, now} = change;
-  const stored = await alreadyStored(db, sends);
-  const membersOf = await memberIdsOf(
+  const frames = sends.map(send => send.frame);
+  const stored = await alreadyStored(
     db,
-    sends.map(send => send.frame.conversationId),
+    frames.map(frame => frame.clientId),
+  );
+  const members = await memberIdsOf(
+    db,
+    frames.map(frame => frame.conversationId),
+  );
+  const photos = await findPhotos(
+    change,
+    frames.flatMap(frame => frame.imageKey ?? []),
+  );
+  const homeOf = await conversationsOfMessages(
+    db,
+    frames.flatMap(frame => frame.replyToId ?? []),
   );
   const rows: NewMessageRow[] = [];
+  const attachments: Attachment[] = [];
 
-  const results = sends.map(
-    ({senderId, frame: {clientId, conversationId, text}}) => {
-      const firstCopy = stored.get(identity(senderId, clientId));
-      if (firstCopy) return firstCopy;
-      const memberIds = membersOf.get(conversationId);
-      if (!memberIds?.includes(senderId)) return notFound('chat');
-      if (!text)
-        return new Refusal('invalid', 'text: A message cannot be empty', {
-          field: 'text',
-        });
+  const results = sends.map(({senderId, frame}) => {
+    const {clientId, conversationId, text, imageKey, replyToId} = frame;
+    const firstCopy = stored.get(identity(senderId, clientId));
+    if (firstCopy) return firstCopy;
+    const memberIds = members.get(conversationId);
+    if (!memberIds?.includes(senderId)) return notFound('chat');
+    if (!text && !imageKey) return emptyMessage();
+    const photo = imageKey ? photos.get(imageKey) : undefined;
+    if (imageKey && photo?.uploaderId !== senderId)
+      return notOwnPhoto('imageKey');
 
-      const row = {
-        id: change.nextVersion(),
-        conversationId,
-        senderId,
-        clientId,
-        sentAt: now,
-        text,
-        searchText: foldText(text),
-      };
-      const message = toMessage(row);
-      rows.push(row);
-      stored.set(identity(senderId, clientId), message);
-      change.send(memberIds, {type: 'message.new', message});
-      return message;
-    },
-  );
+    const row = {
+      id: change.nextVersion(),
+      conversationId,
+      senderId,
+      clientId,
+      sentAt: now,
+      ...contentColumns(text, {
+        imageKey: photo?.key,
+        imageSize: photo && {width: photo.width, height: photo.height},
+        // A reply whose original was lost in a restore is still worth delivering.
+        replyToId:
+          replyToId && homeOf.get(replyToId) === conversationId
+            ? replyToId
+            : undefined,
+        mentionIds: mentionsAmong(memberIds, frame.mentionIds),
+      }),
+    };
+    const message = toMessage(row);
+    rows.push(row);
+    if (photo)
+      attachments.push({key: photo.key, kind: 'message', recordId: message.id});
+    stored.set(identity(senderId, clientId), message);
+    change.send(memberIds, {type: 'message.new', message});
+    return message;
+  });
 
   if (rows.length > 0) await db.insertInto('messages').values(rows).execute();
+  await attach(change, attachments);
   return results;
 }

@@ -2,6 +2,7 @@ import {getActiveUsers} from '../accounts/users';
 import type {Change} from '../platform/database/store';
 import {newId} from '../platform/newId';
 import {Refusal} from '../platform/refusal';
+import {writeLine} from './lines';
 import {join} from './membership';
 
 /** Returns the conversation's id. Two people have one direct chat, whoever starts it. */
@@ -44,5 +45,7 @@ export async function startConversation(
     })
     .execute();
   await join(change, id, everyone, directPair ? undefined : creatorId);
+  if (!directPair && name)
+    await writeLine(change, id, creatorId, {kind: 'created', name});
   return id;
 }

@@ -45,6 +45,8 @@ declare module '../platform/database/tables' {
       createdBy: string;
     };
     members: MemberRow;
+    /** Lets catch-up tell someone that they are no longer a member. */
+    departures: {userId: string; conversationId: string; version: number};
     messages: MessageRow;
   }
 }

@@ -8,7 +8,7 @@ import type {FastifyBaseLogger} from 'fastify';
 
 import type {Clock} from './clock';
 import type {Config} from './config';
-import type {Store} from './database/store';
+import type {Change, Store} from './database/store';
 import type {Db} from './database/tables';
 import type {Routes} from './http/routes';
 import type {Job} from './jobs';
@@ -65,4 +65,11 @@ export interface Feature {
   frames?: FrameHandlers;
   changes?: ChangeSource[];
   jobs?: Job[];
+  /** A photo is as private as what it is attached to: by kind of record, who may see one. */
+  photoViewers?: Record<
+    string,
+    (db: Db, caller: Caller, recordId: string) => Promise<boolean>
+  >;
+  /** Runs in the change that deactivates someone. */
+  whenDeactivated?: (change: Change, userId: string) => Promise<void>;
 }

@@ -1,3 +1,5 @@
+import type {Compilable} from 'kysely';
+
 import type {Delivery} from '../live/delivery';
 import type {Db} from './tables';
 
@@ -7,6 +9,8 @@ export type Dialect = 'sqlite' | 'postgres';
 export interface Engine {
   dialect: Dialect;
   db: Db;
+  /** Runs a read that may take long, such as a search, without holding up anything else. */
+  readSlowly: <Row>(query: Compilable<Row>) => Promise<Row[]>;
   /** Commits `work`, then has every node deliver what it returned, in commit order. */
   commit(work: (db: Db) => Promise<Delivery>): Promise<void>;
   /** Has every node deliver something that is not stored. */

@@ -30,6 +30,7 @@ export function openPostgres(connectionString: string): Engine {
   return {
     dialect: 'postgres',
     db,
+    readSlowly: async query => (await db.executeQuery(query.compile())).rows,
     commit: work =>
       db.transaction().execute(async transaction => {
         await notifyNodes(transaction, await work(transaction));

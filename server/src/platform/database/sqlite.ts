@@ -4,10 +4,12 @@ import {LRUCache} from 'lru-cache';
 import {join} from 'node:path';
 
 import type {DeliveryListener, Engine} from './engine';
+import {createSqliteReader} from './sqliteReader';
 import type {Tables} from './tables';
 
 export function openSqlite(dataDir: string): Engine {
-  const file = new Database(join(dataDir, 'staffroom.db'));
+  const path = join(dataDir, 'staffroom.db');
+  const file = new Database(path);
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
@@ -29,10 +31,12 @@ export function openSqlite(dataDir: string): Engine {
     }),
   });
 
+  const reader = createSqliteReader(path);
   let listener: DeliveryListener | undefined;
   return {
     dialect: 'sqlite',
     db,
+    readSlowly: reader.read,
     async commit(work) {
       const delivery = await db.transaction().execute(work);
       listener?.deliver(delivery);
@@ -42,6 +46,9 @@ export function openSqlite(dataDir: string): Engine {
       listener = given;
       return given.resumed();
     },
-    close: () => db.destroy(),
+    async close() {
+      await reader.close();
+      await db.destroy();
+    },
   };
 }

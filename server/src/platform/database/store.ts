@@ -73,6 +73,7 @@ export function createStore(engine: Engine, clock: Clock) {
   return {
     /** For reads outside a change. */
     db: engine.db,
+    readSlowly: engine.readSlowly,
 
     /** Resolves once the change is on disk. It holds up every other writer, so it must not wait on anything but the database. */
     write: <Result>(work: (change: Change) => Promise<Result>) => enqueue(work),

@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import {LIMITS} from '@staffroom/protocol';
 import Fastify, {type FastifyRequest, LogController} from 'fastify';
@@ -89,6 +90,8 @@ export async function createHttp(config: Config, output: Writable) {
     },
     strictTransportSecurity: {includeSubDomains: false},
   });
+
+  await http.register(multipart);
 
   await http.register(swagger, {
     openapi: {

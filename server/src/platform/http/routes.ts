@@ -9,6 +9,7 @@ import {
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 
 import type {Change} from '../database/store';
+import type {Db} from '../database/tables';
 import type {Authenticate, Caller, Platform} from '../feature';
 import {once} from '../idempotency';
 import {createRateLimit} from '../rateLimit';
@@ -19,6 +20,8 @@ type Call<E extends Endpoint> = ParsedInputOf<E> & {
   request: FastifyRequest;
   reply: FastifyReply;
 };
+
+type SignedIn = Endpoint & {access: Caller['role']};
 
 export type Routes = ReturnType<typeof createRoutes>;
 
@@ -103,10 +106,14 @@ export function createRoutes(
     });
   }
 
-  /** Serves an endpoint in one transaction, which a repeat of its `Idempotency-Key` does not redo. */
-  function write<E extends Endpoint & {access: Caller['role']}>(
+  /**
+   * Serves an endpoint in one transaction, which a repeat of its `Idempotency-Key` does not redo.
+   * Only what `act` returns is kept for repeats; the reply is then read afresh.
+   */
+  function writeThenRead<E extends SignedIn, Kept>(
     endpoint: E,
-    handler: (change: Change, call: Call<E>) => Promise<ReplyOf<E>>,
+    act: (change: Change, call: Call<E>) => Promise<Kept>,
+    read: (db: Db, call: Call<E>, kept: Kept) => Promise<ReplyOf<E>>,
   ) {
     handle(endpoint, call => {
       const {request} = call;
@@ -115,11 +122,22 @@ export function createRoutes(
         key: idempotencyKeyOf(request),
         request: [request.method, request.url, request.body],
       };
-      return store.write(change =>
-        once(change, keyed, () => handler(change, call)),
+      return store.write(async change =>
+        read(
+          change.db,
+          call,
+          await once(change, keyed, () => act(change, call)),
+        ),
       );
     });
   }
 
-  return {handle, write};
+  /** The same, where the first reply is fit to keep and to give again. */
+  const write = <E extends SignedIn>(
+    endpoint: E,
+    act: (change: Change, call: Call<E>) => Promise<ReplyOf<E>>,
+  ) =>
+    writeThenRead(endpoint, act, (_db, _call, reply) => Promise.resolve(reply));
+
+  return {handle, write, writeThenRead};
 }

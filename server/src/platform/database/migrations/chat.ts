@@ -31,6 +31,14 @@ export const chat: Migration = async ({schema}, dialect) => {
     .column('userId')
     .execute();
 
+  await schema
+    .createTable('departures')
+    .addColumn('userId', 'text', refersTo('users.id'))
+    .addColumn('conversationId', 'text', refersTo('conversations.id'))
+    .addColumn('version', 'bigint', required)
+    .addPrimaryKeyConstraint('departuresKey', ['userId', 'conversationId'])
+    .execute();
+
   // No foreign keys: each send has just checked its membership, and they would repeat that per row.
   await schema
     .createTable('messages')

@@ -1,5 +1,6 @@
 import {accounts} from './accounts';
 import {chat} from './chat';
+import {media} from './media';
 import type {Migration} from './migration';
 import {platform} from './platform';
 import {tasks} from './tasks';
@@ -9,5 +10,6 @@ export const migrations: Record<string, Migration> = {
   '001-platform': platform,
   '002-accounts': accounts,
   '003-chat': chat,
-  '004-tasks': tasks,
+  '004-media': media,
+  '005-tasks': tasks,
 };

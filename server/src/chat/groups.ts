@@ -1,0 +1,168 @@
+import {type ChatLine, LIMITS} from '@staffroom/protocol';
+
+import {getActiveUsers} from '../accounts/users';
+import type {Change} from '../platform/database/store';
+import {type Db, flag} from '../platform/database/tables';
+import {Refusal} from '../platform/refusal';
+import {writeLine} from './lines';
+import {getMembership, join, membersOf, updateMember} from './membership';
+
+/** Someone acting on a group. */
+export interface GroupAction {
+  id: string;
+  actorId: string;
+}
+
+async function getGroup(
+  db: Db,
+  {id, actorId}: GroupAction,
+  {asAdmin = true} = {},
+) {
+  const {isAdmin} = await getMembership(db, id, actorId);
+  const group = await db
+    .selectFrom('conversations')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (group.directPair)
+    throw new Refusal('refused', 'Only a group can be changed or left');
+  if (asAdmin && !isAdmin)
+    throw new Refusal('refused', "Only the group's admins can do that");
+  return group;
+}
+
+/** Has every member's devices fetch the group afresh, and shows what happened. */
+async function announce(
+  change: Change,
+  {id, actorId}: GroupAction,
+  line: ChatLine,
+) {
+  await change.db
+    .updateTable('members')
+    .set({version: change.nextVersion()})
+    .where('conversationId', '=', id)
+    .execute();
+  await writeLine(change, id, actorId, line);
+  change.send(await membersOf(change.db, id), {type: 'sync'});
+}
+
+/** Its admins first, then the others from the longest-standing on. */
+const firstActiveMember = (db: Db, id: string) =>
+  db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['userId', 'isAdmin'])
+    .where('conversationId', '=', id)
+    .where('users.active', '=', 1)
+    .orderBy('isAdmin', 'desc')
+    .orderBy('joinedAfterId')
+    .orderBy('users.version')
+    .limit(1)
+    .executeTakeFirst();
+
+async function keepAnAdmin(change: Change, id: string) {
+  const heir = await firstActiveMember(change.db, id);
+  if (!heir || heir.isAdmin) return;
+  await updateMember(change, id, heir.userId, {isAdmin: 1});
+  await announce(
+    change,
+    {id, actorId: heir.userId},
+    {kind: 'admin', userId: heir.userId, isAdmin: true},
+  );
+}
+
+export async function rename(
+  change: Change,
+  action: GroupAction,
+  name: string,
+) {
+  if ((await getGroup(change.db, action)).name === name) return;
+  await change.db
+    .updateTable('conversations')
+    .set({name})
+    .where('id', '=', action.id)
+    .execute();
+  await announce(change, action, {kind: 'renamed', name});
+}
+
+export async function addMembers(
+  change: Change,
+  action: GroupAction,
+  memberIds: string[],
+) {
+  await getGroup(change.db, action);
+  const present = await membersOf(change.db, action.id);
+  const userIds = [...new Set(memberIds)].filter(id => !present.includes(id));
+  if (userIds.length === 0) return;
+  const most = LIMITS.groupColleagues + 1;
+  if (present.length + userIds.length > most) {
+    throw new Refusal('refused', `A group can have at most ${most} people`, {
+      field: 'memberIds',
+    });
+  }
+  await getActiveUsers(change.db, userIds, 'memberIds');
+  await join(change, action.id, userIds);
+  await announce(change, action, {kind: 'added', userIds});
+}
+
+export async function setAdmin(
+  change: Change,
+  action: GroupAction,
+  userId: string,
+  isAdmin: boolean,
+) {
+  await getGroup(change.db, action);
+  if (
+    (await getMembership(change.db, action.id, userId)).isAdmin ===
+    flag(isAdmin)
+  )
+    return;
+  await updateMember(change, action.id, userId, {isAdmin: flag(isAdmin)});
+  if (!(await firstActiveMember(change.db, action.id))?.isAdmin) {
+    throw new Refusal(
+      'refused',
+      'A group needs an admin. Make someone else one first',
+    );
+  }
+  await announce(change, action, {kind: 'admin', userId, isAdmin});
+}
+
+export async function removeMember(
+  change: Change,
+  action: GroupAction,
+  userId: string,
+) {
+  const {db} = change;
+  const isLeaving = userId === action.actorId;
+  await getGroup(db, action, {asAdmin: !isLeaving});
+  await getMembership(db, action.id, userId);
+
+  const departure = {conversationId: action.id, version: change.nextVersion()};
+  await db
+    .deleteFrom('members')
+    .where('conversationId', '=', action.id)
+    .where('userId', '=', userId)
+    .execute();
+  await db
+    .insertInto('departures')
+    .values({userId, ...departure})
+    .execute();
+  change.send([userId], {type: 'conversation.removed', ...departure});
+  await announce(
+    change,
+    action,
+    isLeaving ? {kind: 'left'} : {kind: 'removed', userId},
+  );
+  await keepAnAdmin(change, action.id);
+}
+
+export async function replaceDeactivatedAdmin(change: Change, userId: string) {
+  const groups = await change.db
+    .selectFrom('members')
+    .select('conversationId')
+    .where('userId', '=', userId)
+    .where('isAdmin', '=', 1)
+    .execute();
+  for (const {conversationId} of groups)
+    await keepAnAdmin(change, conversationId);
+}
