@@ -9,7 +9,8 @@ import {NewChatScreen} from './NewChatScreen';
 declare module 'src/navigation/types' {
   interface ScreenParams {
     NewChat: undefined;
-    Conversation: {conversationId: string};
+    Conversation: {conversationId: string; messageId?: string};
+    ChatInfo: {conversationId: string};
   }
 }
 
