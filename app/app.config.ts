@@ -3,6 +3,10 @@ import {AndroidConfig, withGradleProperties} from 'expo/config-plugins';
 
 const applicationId = process.env.APP_ID ?? 'app.staffroom';
 
+const cameraPermission =
+  'Staffroom uses the camera for photos in chats and tasks, and for video calls.';
+const microphonePermission = 'Staffroom uses the microphone for calls.';
+
 const config: ExpoConfig = {
   name: 'Staffroom',
   slug: 'staffroom',
@@ -14,6 +18,21 @@ const config: ExpoConfig = {
   // A backup would carry one person's chats to whoever restores a shared phone.
   android: {package: applicationId, allowBackup: false},
   web: {bundler: 'metro', output: 'single'},
+  plugins: [
+    [
+      'expo-camera',
+      {cameraPermission, microphonePermission, barcodeScannerEnabled: false},
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Staffroom sends the photos that you choose to your colleagues.',
+        cameraPermission,
+        microphonePermission,
+      },
+    ],
+  ],
   experiments: {baseUrl: '/app'},
   extra: {
     /** Without it, the phone app asks for the company's server at sign-in. */

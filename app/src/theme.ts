@@ -43,6 +43,9 @@ export const colors = {
   toastError: '#9F0000',
   scrim: 'rgba(0, 0, 0, 0.4)',
 
+  /** Behind white text that lies over a photo. */
+  photoScrim: 'rgba(0, 0, 0, 0.65)',
+
   bubbleOwn: '#D33390',
   bubbleOther: '#FFFFFF',
   quoteOwn: '#B52779',
@@ -137,6 +140,13 @@ export const sizes = {
   spinner: 42,
   sheetHandle: {width: 50, height: 5},
   codeBox: {width: 44, height: 50, gap: 7},
+  photo: {
+    bubble: 240,
+    tallestBubble: 320,
+    shortestBubble: 120,
+    tile: 64,
+    shutter: 72,
+  },
   composer: {min: 40, max: 100},
   icon: {xs: 14, sm: 18, md: 24, lg: 28, xl: 44},
   avatar: {xs: 24, sm: 34, md: 40, lg: 50, xl: 88},

@@ -5,6 +5,7 @@ import {idField} from './fields';
 import {LIMITS} from './limits';
 
 export const PHOTO_TOO_LARGE = `The photo is larger than ${LIMITS.photoBytes / 1024 / 1024} MB`;
+export const PHOTO_TOO_MANY_PIXELS = `The photo has more than ${LIMITS.photoPixels / 1e6} million pixels`;
 
 export const photoSizeSchema = z.object({
   width: z.number(),

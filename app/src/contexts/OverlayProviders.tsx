@@ -3,6 +3,7 @@ import {PaperProvider} from 'react-native-paper';
 import {paperTheme} from 'src/theme';
 
 import {DialogProvider} from './DialogContext';
+import {FullScreenProvider} from './FullScreenContext';
 import {SheetProvider} from './SheetContext';
 import {ToastProvider} from './ToastContext';
 
@@ -12,7 +13,9 @@ export function OverlayProviders({children}: PropsWithChildren) {
     <PaperProvider theme={paperTheme}>
       <ToastProvider>
         <DialogProvider>
-          <SheetProvider>{children}</SheetProvider>
+          <FullScreenProvider>
+            <SheetProvider>{children}</SheetProvider>
+          </FullScreenProvider>
         </DialogProvider>
       </ToastProvider>
     </PaperProvider>

@@ -5,16 +5,14 @@ import {
   useMemo,
   useState,
 } from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard} from 'react-native';
+import {Beneath} from 'src/components/overlays/Beneath';
 import {Sheet, type SheetRequest} from 'src/components/overlays/Sheet';
-import {navigationRef} from 'src/navigation/navigationRef';
+import {onScreenChange} from 'src/navigation/navigationRef';
 
 import {useProvided} from './useProvided';
 
 type Controls = {open: (request: SheetRequest) => void; close: () => void};
-
-// `inert` keeps a browser's Tab key inside the sheet.
-const COVERED = {'aria-hidden': true, inert: true};
 
 const SheetContext = createContext<Controls | null>(null);
 
@@ -34,26 +32,15 @@ export function SheetProvider({children}: PropsWithChildren) {
   }, []);
 
   // A sheet belongs to the screen that opened it, so it goes with that screen, as at sign-out.
-  useEffect(() => {
-    if (!request) return;
-    const currentScreen = () => navigationRef.current?.getCurrentRoute()?.key;
-    const opener = currentScreen();
-    return navigationRef.addListener('state', () => {
-      if (currentScreen() !== opener) controls.close();
-    });
-  }, [request, controls]);
+  useEffect(
+    () => request && onScreenChange(controls.close),
+    [request, controls],
+  );
 
   return (
     <SheetContext value={controls}>
-      <View
-        {...(request && COVERED)}
-        collapsable={false}
-        style={styles.beneath}>
-        {children}
-      </View>
+      <Beneath isCovered={Boolean(request)}>{children}</Beneath>
       {request && <Sheet key={key} {...request} onClose={controls.close} />}
     </SheetContext>
   );
 }
-
-const styles = StyleSheet.create({beneath: {flex: 1}});

@@ -14,6 +14,7 @@ import {
   started,
 } from './authSlice';
 import {startLive} from './live';
+import {wipePhotosOnLeaving} from './photoWipe';
 import {createStore} from './store';
 
 /** The app's store, joined to storage, the server and the device. */
@@ -21,6 +22,7 @@ export function startStore() {
   const store = createStore();
   const {dispatch} = store;
 
+  wipePhotosOnLeaving();
   bindApiClient({
     serverUrl: () => selectServerUrl(store.getState()) ?? '',
     onSignedOut(reason) {

@@ -1,4 +1,4 @@
-import {LIMITS} from '@staffroom/protocol';
+import {LIMITS, PHOTO_TOO_MANY_PIXELS} from '@staffroom/protocol';
 import {createReadStream} from 'node:fs';
 import {text} from 'node:stream/consumers';
 import sharp from 'sharp';
@@ -51,11 +51,7 @@ export async function encodePhoto(path: string) {
     });
     const {width, height} = await upload.metadata();
     if (width * height > LIMITS.photoPixels) {
-      throw new Refusal(
-        'too_large',
-        `The photo has more than ${LIMITS.photoPixels / 1e6} million pixels`,
-        {field: 'file'},
-      );
+      throw new Refusal('too_large', PHOTO_TOO_MANY_PIXELS, {field: 'file'});
     }
     const full = await toJpeg(upload, LIMITS.photoLongEdge, 82);
     const thumbnail = await toJpeg(sharp(full.data), THUMBNAIL_EDGE, 70);

@@ -1,0 +1,73 @@
+import {StyleSheet, View} from 'react-native';
+import {EmptyState} from 'src/components/feedback/EmptyState';
+import {Spinner} from 'src/components/feedback/Spinner';
+import {cameraRemedy} from 'src/device/cameraAccess';
+import type {PickedImage} from 'src/device/pickedImage';
+import {useCameraAccess} from 'src/hooks/photos/useCameraAccess';
+import {colors, radii, sizes, spacing} from 'src/theme';
+
+import {DarkScreen} from './DarkScreen';
+import {Viewfinder} from './Viewfinder';
+
+type Props = {onTaken: (image: PickedImage) => void; onClose: () => void};
+
+export function CameraScreen({onTaken, onClose}: Props) {
+  const {access, askAgain, giveUp} = useCameraAccess();
+  const tryAgain = {label: 'Try again', onPress: askAgain};
+  const {advice, openSettings} = cameraRemedy;
+
+  return (
+    <DarkScreen title="Camera" onClose={onClose}>
+      {access === 'granted' ? (
+        <Viewfinder
+          onUnavailable={giveUp}
+          onUse={image => {
+            onClose();
+            onTaken(image);
+          }}
+        />
+      ) : (
+        <View style={styles.middle}>
+          {!access && <Spinner color="white" />}
+          <View style={styles.card}>
+            {access === 'denied' && (
+              <EmptyState
+                icon="camera-off-outline"
+                title="Camera permission needed"
+                message={`Staffroom uses the camera only when you open it. ${advice}`}
+                action={
+                  openSettings
+                    ? {label: 'Open Settings', onPress: openSettings}
+                    : tryAgain
+                }
+              />
+            )}
+            {access === 'missing' && (
+              <EmptyState
+                icon="camera-off-outline"
+                title="No camera available"
+                message="None was found, or another app is using it. You can still choose a photo from the library."
+                action={tryAgain}
+              />
+            )}
+          </View>
+        </View>
+      )}
+    </DarkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  card: {
+    width: '100%',
+    maxWidth: sizes.dialog,
+    borderRadius: radii.panel,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,54 @@
+import {
+  LIMITS,
+  PHOTO_TOO_LARGE,
+  PHOTO_TOO_MANY_PIXELS,
+} from '@staffroom/protocol';
+import type {LocalPhoto} from 'src/apis/photos';
+import {discardImage, encodeAsJpeg} from 'src/device/imageCodec';
+import {photoFiles} from 'src/device/photoFiles';
+import type {PickedImage} from 'src/device/pickedImage';
+
+const NOT_AN_IMAGE = 'The file is not an image that this device can read';
+const NO_SPACE = 'The photo could not be saved on this device. Free some space';
+
+/** The photo, or why it cannot be used. */
+async function prepare(
+  userId: string,
+  image: PickedImage,
+): Promise<LocalPhoto | string> {
+  if ((image.fileSize ?? 0) > LIMITS.photoBytes) return PHOTO_TOO_LARGE;
+  if (image.width * image.height > LIMITS.photoPixels)
+    return PHOTO_TOO_MANY_PIXELS;
+  const encoded = await encodeAsJpeg(image.uri).catch(() => null);
+  if (!encoded) return NOT_AN_IMAGE;
+  const {jpeg, ...size} = encoded;
+  return photoFiles.keep(userId, jpeg).then(
+    id => ({id, ...size}),
+    () => NO_SPACE,
+  );
+}
+
+/** Keeps up to `max` good images as JPEGs, in order, and says why any other was left out. */
+export async function preparePhotos(
+  userId: string,
+  images: PickedImage[],
+  max: number,
+) {
+  const photos: LocalPhoto[] = [];
+  const refusals = new Set<string>();
+  // One at a time, since a cheap phone has memory for one decoded photo.
+  for (const image of images) {
+    if (photos.length < max) {
+      const result = await prepare(userId, image);
+      if (typeof result !== 'string') photos.push(result);
+      else
+        refusals.add(
+          image.fileName ? `${image.fileName}: ${result}.` : `${result}.`,
+        );
+    } else {
+      refusals.add(`There was room for only ${max} of the photos.`);
+    }
+    discardImage(image.uri);
+  }
+  return {photos, refusals: [...refusals]};
+}

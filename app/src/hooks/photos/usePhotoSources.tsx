@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import type {LocalPhoto} from 'src/apis/photos';
+import {CameraScreen} from 'src/components/photos/CameraScreen';
+import {useFullScreen} from 'src/contexts/FullScreenContext';
+import {useToast} from 'src/contexts/ToastContext';
+import {photoFiles} from 'src/device/photoFiles';
+import {chooseImages, recoverChosenImages} from 'src/device/photoLibrary';
+import type {PickedImage} from 'src/device/pickedImage';
+import {useMe} from 'src/hooks/account/useMe';
+import {selectUser} from 'src/redux/authSlice';
+import {useAppStore} from 'src/redux/hooks';
+
+import {preparePhotos} from './preparePhotos';
+
+const REFUSALS_SHOWN = 3;
+
+export type PhotoRequest = {
+  /** Names what the photos are for, such as `task/ID`, so that they find it again after a restart. */
+  place: string;
+  /** How many more there is room for. */
+  max: number;
+  /** Gets at least one photo. Their files are now the caller's to remove, with `photoFiles.remove`. */
+  onPicked: (photos: LocalPhoto[]) => void;
+};
+
+/** The camera and the library, for a screen that has a button for each. */
+export function usePhotoSources({place, max, onPicked}: PhotoRequest) {
+  const store = useAppStore();
+  const present = useFullScreen();
+  const toast = useToast();
+  const userId = useMe().id;
+  const destination = `${userId}/${place}`;
+  const [isPreparing, setIsPreparing] = useState(false);
+
+  async function accept(images: PickedImage[]) {
+    if (images.length === 0) return;
+    setIsPreparing(true);
+    const {photos, refusals} = await preparePhotos(userId, images, max).finally(
+      () => setIsPreparing(false),
+    );
+    if (selectUser(store.getState())?.id !== userId) {
+      await Promise.all(photos.map(({id}) => photoFiles.remove(id)));
+      return;
+    }
+    if (refusals.length > 0) {
+      const unshown = refusals.length - REFUSALS_SHOWN;
+      const more = unshown > 0 ? `\nAnd ${unshown} more.` : '';
+      toast.error(refusals.slice(0, REFUSALS_SHOWN).join('\n') + more);
+    }
+    if (photos.length > 0) onPicked(photos);
+  }
+
+  const receive = (images: Promise<PickedImage[]>) =>
+    void images
+      .then(accept)
+      .catch(() => toast.error('The photos could not be opened. Try again.'));
+
+  return {
+    isPreparing,
+    takePhoto: () =>
+      present(close => (
+        <CameraScreen
+          onTaken={image => receive(Promise.resolve([image]))}
+          onClose={close}
+        />
+      )),
+    chooseFromLibrary: () => receive(chooseImages(max, destination)),
+    recover: () => receive(recoverChosenImages(destination)),
+  };
+}

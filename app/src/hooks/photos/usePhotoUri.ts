@@ -1,0 +1,95 @@
+import type {Photo} from '@staffroom/protocol';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {apiClient} from 'src/apis/client';
+import {
+  type LocalPhoto,
+  type PhotoQuality,
+  downloadPhoto,
+} from 'src/apis/photos';
+import {photoCache} from 'src/device/photoCache';
+import {photoFiles} from 'src/device/photoFiles';
+import {useIsOffline} from 'src/hooks/requests/useIsOffline';
+
+export type AnyPhoto = Photo | LocalPhoto;
+
+export const identityOf = (photo: AnyPhoto) =>
+  'key' in photo ? photo.key : photo.id;
+
+const downloads = new Map<string, Promise<void>>();
+
+// Through the API client, not the image's own loader, so that an expired token is renewed.
+function downloadOnce(key: string, quality: PhotoQuality) {
+  const name = `${key}/${quality}`;
+  const download =
+    downloads.get(name) ??
+    downloadPhoto(apiClient, key, quality)
+      .then(bytes => photoCache.save(key, quality, bytes))
+      .finally(() => downloads.delete(name));
+  downloads.set(name, download);
+  return download;
+}
+
+async function locate(photo: AnyPhoto, quality: PhotoQuality) {
+  if (!('key' in photo)) return photoFiles.locate(photo.id);
+  const cached =
+    (await photoCache.locate(photo.key, quality)) ??
+    (await photoCache.locate(photo.key, 'full'));
+  if (cached) return cached;
+  await downloadOnce(photo.key, quality);
+  return photoCache.locate(photo.key, quality);
+}
+
+const peek = (photo: AnyPhoto, quality: PhotoQuality) =>
+  'key' in photo
+    ? (photoCache.peek(photo.key, quality) ??
+      photoCache.peek(photo.key, 'full'))
+    : photoFiles.peek(photo.id);
+
+/** Where one picture is on this device. Once found it is kept, so uploading it changes nothing on screen. */
+export function usePhotoUri(
+  photo: AnyPhoto,
+  quality: PhotoQuality,
+  outsideRetries = 0,
+) {
+  const [uri, setUri] = useState(() => peek(photo, quality));
+  const [preview] = useState(() => uri ?? peek(photo, 'thumbnail'));
+  const [retries, setRetries] = useState(0);
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+  const [undrawnAttempt, setUndrawnAttempt] = useState<string>();
+  // A failed photo is tried again when any of these changes.
+  const attempt = [
+    identityOf(photo),
+    useIsOffline(),
+    retries,
+    outsideRetries,
+  ].join();
+  const hasFailed = !uri && failedAttempt === attempt;
+
+  const find = useEffectEvent(() => locate(photo, quality).catch(() => null));
+  useEffect(() => {
+    if (uri || hasFailed) return;
+    let isWanted = true;
+    void find().then(found => {
+      if (!isWanted) return;
+      if (found) setUri(found);
+      else setFailedAttempt(attempt);
+    });
+    return () => {
+      isWanted = false;
+    };
+  }, [uri, hasFailed, attempt]);
+
+  return {
+    uri,
+    /** A smaller copy to show meanwhile. */
+    preview: quality === 'full' ? preview : null,
+    hasFailed,
+    retry: () => setRetries(count => count + 1),
+    /** The file may have been sent or evicted since it was found, so it is looked for once more. */
+    onDrawError() {
+      setUri(null);
+      if (undrawnAttempt === attempt) setFailedAttempt(attempt);
+      setUndrawnAttempt(attempt);
+    },
+  };
+}
