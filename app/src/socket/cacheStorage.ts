@@ -5,7 +5,7 @@ import {keysUnder, parseJson, removeKeys} from './storage';
 
 const CACHE_ROOT = 'cache/';
 /** Raise it when a cached record changes shape, or the app learns a new kind of frame. */
-const FORMAT = 1;
+const FORMAT = 2;
 // Android allows 2 MB a value and 6 MB in all, browsers less, and the outbox must always find room.
 const MAX_PIECE_BYTES = 512 * 1024;
 const MAX_TOTAL_BYTES = 2 * 1024 * 1024;

@@ -147,6 +147,7 @@ export function createConnection(ports: Ports, events: ConnectionEvents) {
   return {
     send,
     probe,
+    isReady: () => current?.ready ?? false,
     /** Connects now instead of waiting out the backoff, or checks a socket that looks open. */
     wake: () => {
       if (current?.ready) {

@@ -7,8 +7,7 @@ import {
 
 import {createCatchUp} from './catchUp';
 import {createConnection} from './connection';
-import {createOutbox} from './outbox';
-import type {OutboxItem} from './outboxItems';
+import {type OutboxEvents, createOutbox} from './outbox';
 import type {Ports} from './ports';
 import type {InTurn} from './storage';
 import {TIMING, createAlarm} from './timing';
@@ -30,7 +29,7 @@ interface EngineOptions {
   inTurn: InTurn;
   cursor: () => string | null;
   onDelivery(delivery: Delivery, source: FrameSource): void;
-  onOutbox: (items: OutboxItem[]) => void;
+  outboxEvents: OutboxEvents;
   onStatus(status: ConnectionStatus): void;
   onStale(topics: Topic[]): void;
 }
@@ -77,7 +76,8 @@ export function createEngine(ports: Ports, options: EngineOptions) {
     inTurn: options.inTurn,
     send: connection.send,
     onUnanswered: connection.probe,
-    onChange: options.onOutbox,
+    isConnected: connection.isReady,
+    ...options.outboxEvents,
   });
 
   // Records first, then the outbox: a sent message is on screen before its pending bubble goes.
@@ -87,10 +87,7 @@ export function createEngine(ports: Ports, options: EngineOptions) {
       outbox.settle(frame);
       if (frame.type === 'changed') {
         markStale([frame.topic]);
-      } else if (
-        frame.type === 'sync' ||
-        (frame.type === 'message.ack' && !frame.message)
-      ) {
+      } else if (frame.type === 'sync') {
         catchUp.request();
       }
     }
@@ -115,7 +112,10 @@ export function createEngine(ports: Ports, options: EngineOptions) {
   return {
     outbox,
     send: connection.send,
-    wake: connection.wake,
+    wake: () => {
+      connection.wake();
+      outbox.hurry();
+    },
     stop() {
       connection.stop();
       catchUp.suspend();

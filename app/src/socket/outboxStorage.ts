@@ -7,14 +7,14 @@ export function outboxStorage(storage: KeyValueStorage, userId: string) {
   const root = `outbox/${userId}/`;
   const counterKey = `${root}counter`;
   const itemPrefix = `${root}v1/`;
+  const readKey = async (key: string) =>
+    outboxItemSchema.safeParse(parseJson(await storage.getItem(key))).data;
 
   return {
+    read: (clientId: string) => readKey(itemPrefix + clientId),
     async readAll() {
       const keys = await keysUnder(storage, itemPrefix);
-      const values = await Promise.all(keys.map(key => storage.getItem(key)));
-      return values.flatMap(
-        value => outboxItemSchema.safeParse(parseJson(value)).data ?? [],
-      );
+      return (await Promise.all(keys.map(readKey))).flatMap(item => item ?? []);
     },
     async nextOrder() {
       const order = (Number(await storage.getItem(counterKey)) || 0) + 1;

@@ -1,4 +1,6 @@
+import type {Photo} from '@staffroom/protocol';
 import type {ApiClient} from 'src/apis/createApiClient';
+import type {LocalPhoto} from 'src/apis/photos';
 
 /** Runs something later. The function it returns calls that off. */
 export type Schedule = (ms: number, run: () => void) => () => void;
@@ -26,6 +28,13 @@ export interface Ports {
   api: Pick<ApiClient, 'request' | 'accessToken'>;
   openSocket(token: string, handlers: SocketHandlers): Socket;
   storage: KeyValueStorage;
+  photos: {
+    upload(
+      photo: LocalPhoto,
+      options: {signal: AbortSignal; onProgress: (fraction: number) => void},
+    ): Promise<Photo>;
+    remove(id: string): Promise<void>;
+  };
   schedule: Schedule;
   now(): Date;
   newId: () => string;

@@ -7,6 +7,8 @@ export const TIMING = {
   ackWithinMs: 10_000,
   refetchAfterMs: 200,
   saveCacheAfterMs: 500,
+  typingEveryMs: 3000,
+  typingLastsMs: 6000,
 } as const;
 
 /** 1, 2, 4 … 30 s. */

@@ -32,6 +32,8 @@ export const conversationSchema = z.object({
   unreadCount: z.number(),
   /** The newest unread messages. Unlike a count, ids merge with live frames in any order. */
   unreadIds: z.array(z.string()),
+  /** The newest unread messages that mention the viewer. */
+  unreadMentionIds: z.array(z.string()),
   muted: z.boolean(),
   /** Rises when the name, the members or the viewer's mute change. */
   version: z.number(),

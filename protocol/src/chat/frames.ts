@@ -70,6 +70,8 @@ export const chatServerFrames = [
     clientId: z.string().nullable(),
     code: errorCodeSchema,
     message: z.string(),
+    /** The input that the refusal is about. */
+    field: z.string().optional(),
     retry: z.boolean(),
     retryAfterMs: z.number().optional(),
   }),

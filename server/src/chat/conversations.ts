@@ -23,12 +23,20 @@ const lastMessageId = sql<number | null>`(
   select max("id") from "messages"
   where "conversationId" = "me"."conversationId" and "id" > "me"."joinedAfterId")`;
 
+const MENTION_MARK = '@';
+
+// Among a message's extras, a user's id can only stand in the list of mentions.
 const unreadIds = sql<string | null>`(
-  select string_agg(cast("id" as text), ' ') from (
-    select "id" from "messages"
+  select string_agg(cast("id" as text) || "mark", ' ') from (
+    select "id", case when "extras" like '%"' || "me"."userId" || '"%'
+      then ${sql.lit(MENTION_MARK)} else '' end as "mark"
+    from "messages"
     where "conversationId" = "me"."conversationId" and "id" > "me"."lastReadId"
       and "senderId" <> "me"."userId" and "line" is null and "deletedAt" is null
     order by "id" desc limit ${sql.lit(UNREAD_COUNT_CAP)}) as "unread")`;
+
+const newestIds = (markedIds: string[]) =>
+  markedIds.slice(0, UNREAD_IDS_CAP).map(id => id.replace(MENTION_MARK, ''));
 
 const toMember = (row: MemberRow): Member => ({
   userId: row.userId,
@@ -95,7 +103,10 @@ export async function describeConversations(
         lastMessageAt: lastMessage?.sentAt ?? isoTime(row.joinedAt),
         lastMessage,
         unreadCount: unread.length,
-        unreadIds: unread.slice(0, UNREAD_IDS_CAP),
+        unreadIds: newestIds(unread),
+        unreadMentionIds: newestIds(
+          unread.filter(id => id.endsWith(MENTION_MARK)),
+        ),
         muted: row.muted === 1,
         version: row.version,
       };

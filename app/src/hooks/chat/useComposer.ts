@@ -3,19 +3,21 @@ import {useToast} from 'src/contexts/ToastContext';
 import {useMe} from 'src/hooks/account/useMe';
 import {useAppSelector, useAppStore} from 'src/redux/hooks';
 import {live} from 'src/redux/live';
-import {draftChanged} from 'src/redux/live/draftsSlice';
+import {draftChanged, selectDraft} from 'src/redux/live/draftsSlice';
 
 export function useComposer(conversationId: string, onQueued: () => void) {
   const store = useAppStore();
   const toast = useToast();
-  // With the user in it, text that is put back after a sign-out cannot reach the next person.
-  const key = `${useMe().id}/${conversationId}`;
-  const draft = useAppSelector(state => state.drafts[key] ?? '');
+  const userId = useMe().id;
+  const draft = useAppSelector(
+    state => selectDraft(state, conversationId)?.text ?? '',
+  );
   const checked = messageTextField.safeParse(draft);
 
-  const currentDraft = () => store.getState().drafts[key] ?? '';
+  const currentDraft = () =>
+    selectDraft(store.getState(), conversationId)?.text ?? '';
   const setDraft = (text: string) =>
-    void store.dispatch(draftChanged({key, text}));
+    void store.dispatch(draftChanged({userId, conversationId, text}));
 
   async function send() {
     const {data: text} = messageTextField.safeParse(currentDraft());
@@ -23,7 +25,7 @@ export function useComposer(conversationId: string, onQueued: () => void) {
     // Cleared first, so that a double tap sends once and the next words start afresh.
     setDraft('');
     try {
-      await live().queue({kind: 'text', conversationId, text});
+      await live().queue({kind: 'message', conversationId, text});
       onQueued();
     } catch {
       setDraft([text, currentDraft()].filter(Boolean).join('\n'));

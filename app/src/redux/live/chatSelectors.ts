@@ -1,132 +1,207 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import type {Message} from '@staffroom/protocol';
 import type {OutboxItem} from 'src/socket/outboxItems';
 
+import {type Draft, selectDrafts} from './draftsSlice';
+import {type ChatEntry, sentEntry, targetOf, unsentEntry} from './entries';
+import {selectQueuedMarks, selectUnsentByChat} from './outboxSlice';
 import type {LiveState} from './reducers';
+import {selectHasCaughtUp} from './syncSlice';
 import {
   type ConversationDetails,
   type Thread,
-  hasOlder,
-  listedIds,
+  emptyThread,
+  idsAbove,
+  readMarkOf,
+  visibleAfterId,
 } from './thread';
 
-/** A message as it is shown, whether the server has it yet or not. */
-export interface ChatEntry {
-  /** Stays the same from pending to sent. */
-  key: string;
-  clientId: string;
-  /** Null until it is sent. */
-  id: string | null;
-  senderId: string;
-  text: string;
-  at: string;
-  status: 'pending' | 'sent' | 'failed';
-  failure: string | null;
-}
+export type {ChatEntry, FailedChange} from './entries';
 
 export interface ChatSummary {
   conversation: ConversationDetails;
   latest: ChatEntry | undefined;
   activeAt: string;
   unreadCount: number;
+  /** One of the unread messages mentions the viewer. */
+  isMentioned: boolean;
+  /** Something other than a read mark is waiting to go. */
+  hasUnsent: boolean;
   hasFailed: boolean;
+  draft: Draft | undefined;
 }
 
-const keyOf = (senderId: string, clientId: string) => `${senderId}/${clientId}`;
+const NO_THREAD = emptyThread(0);
+const NOTHING_QUEUED: OutboxItem[] = [];
 
-// Memoised by record, so that an entry keeps its identity and its bubble is not drawn again.
-const sentEntry = weakMapMemoize(
-  ({id, clientId, senderId, text, sentAt}: Message): ChatEntry => ({
-    key: keyOf(senderId, clientId),
-    clientId,
-    id,
-    senderId,
-    text: text ?? '',
-    at: sentAt,
-    status: 'sent',
-    failure: null,
-  }),
-);
-
-const unsentEntry = weakMapMemoize(
-  (
-    {clientId, intent, queuedAt, failure}: OutboxItem,
-    viewerId: string,
-  ): ChatEntry => ({
-    key: keyOf(viewerId, clientId),
-    clientId,
-    id: null,
-    senderId: viewerId,
-    text: intent.text,
-    at: queuedAt,
-    status: failure === null ? 'pending' : 'failed',
-    failure,
-  }),
-);
-
-const sentEntries = weakMapMemoize((thread: Thread) =>
-  listedIds(thread).flatMap(id => {
-    const message = thread.messages[id];
-    return message ? [sentEntry(message)] : [];
-  }),
-);
-
-function entriesOf(
-  thread: Thread | undefined,
-  items: OutboxItem[],
-  viewerId: string,
-  id: string,
-) {
-  const sent = thread ? sentEntries(thread) : [];
-  const queued = items.filter(item => item.intent.conversationId === id);
-  if (queued.length === 0) {
-    return sent;
-  }
-  const sentKeys = new Set(sent.map(entry => entry.key));
-  const unsent = queued.map(item => unsentEntry(item, viewerId));
-  return [...sent, ...unsent.filter(entry => !sentKeys.has(entry.key))];
-}
-
-const selectThread = (state: LiveState, id: string) => state.chat.threads[id];
-const selectItems = (state: LiveState) => state.outbox.items;
 const selectViewerId = (state: LiveState) => state.chat.viewerId;
+const selectThread = (state: LiveState, id: string) =>
+  state.chat.threads[id] ?? NO_THREAD;
+const selectQueued = (state: LiveState, id: string) =>
+  selectUnsentByChat(state)[id] ?? NOTHING_QUEUED;
 
-export const selectConversation = (state: LiveState, id: string) =>
-  selectThread(state, id)?.conversation ?? null;
+const entriesIn = weakMapMemoize(
+  (
+    messages: Thread['messages'],
+    queued: OutboxItem[],
+    viewerId: string,
+    afterId: number,
+    upToId = Infinity,
+  ) => {
+    const sent = idsAbove(messages, afterId).flatMap(id => {
+      const message = id <= upToId && messages[id];
+      return message ? [sentEntry(message, viewerId, queued)] : [];
+    });
+    if (upToId < Infinity || queued.length === 0) {
+      return sent;
+    }
+    const shown = new Set(sent.flatMap(entry => [entry.key, entry.id]));
+    const unsent = queued
+      .filter(item => {
+        const target = targetOf(item);
+        return !target || (item.failure !== null && !shown.has(target));
+      })
+      .map(item => unsentEntry(item, viewerId));
+    return [...sent, ...unsent.filter(entry => !shown.has(entry.key))];
+  },
+);
+
+/** Oldest first, in the server's order. What is unsent lies below the latest messages. */
+export function selectEntries(state: LiveState, id: string) {
+  const {messages, completeAfterId} = selectThread(state, id);
+  const window = state.chat.windows[id];
+  return entriesIn(
+    messages,
+    selectQueued(state, id),
+    selectViewerId(state),
+    window?.afterId ?? completeAfterId,
+    window?.upToId,
+  );
+}
+
+/** Any message that is held, listed or not, such as the original of a quote. */
+export function selectEntry(state: LiveState, id: string, messageId: string) {
+  const message = selectThread(state, id).messages[messageId];
+  return (
+    message &&
+    sentEntry(message, selectViewerId(state), selectQueued(state, id))
+  );
+}
+
+export const selectShownAfterId = (state: LiveState, id: string) =>
+  state.chat.windows[id]?.afterId ?? selectThread(state, id).completeAfterId;
 
 export function selectHasOlder(state: LiveState, id: string) {
   const thread = selectThread(state, id);
-  return thread ? hasOlder(thread, selectViewerId(state)) : false;
+  return (
+    thread.conversation !== null &&
+    selectShownAfterId(state, id) >
+      visibleAfterId(thread, selectViewerId(state))
+  );
 }
 
-/** Oldest first, in the server's order, with what is unsent below. */
-export const selectEntries = createSelector(
-  [selectThread, selectItems, selectViewerId, (_: LiveState, id: string) => id],
-  entriesOf,
+export const selectHasNewer = (state: LiveState, id: string) =>
+  id in state.chat.windows;
+
+/** The id up to which the viewer has read, counting a mark that is still queued. */
+export const selectMyReadMark = (state: LiveState, id: string) =>
+  String(
+    Math.max(
+      readMarkOf(selectThread(state, id), selectViewerId(state)),
+      selectQueuedMarks(state)[id] ?? 0,
+    ),
+  );
+
+const removedChat = weakMapMemoize(
+  (
+    {intent, queuedAt}: OutboxItem,
+    departure: Thread['departure'],
+  ): ConversationDetails => ({
+    id: intent.conversationId,
+    type: 'group',
+    name: departure?.name ?? 'Unavailable chat',
+    memberIds: [],
+    members: [],
+    createdBy: '',
+    lastMessageAt: queuedAt,
+    muted: false,
+    version: 0,
+    isRemoved: true,
+  }),
 );
 
-/** Most recently active first. */
+/** A chat that the viewer has lost stays within reach for as long as something in it is unsent. */
+function conversationOf(
+  {conversation, departure}: Thread,
+  [unsent]: OutboxItem[],
+  hasCaughtUp: boolean,
+) {
+  const isLost = unsent && (departure || hasCaughtUp);
+  return conversation ?? (isLost ? removedChat(unsent, departure) : null);
+}
+
+export const selectConversation = (state: LiveState, id: string) =>
+  conversationOf(
+    selectThread(state, id),
+    selectQueued(state, id),
+    selectHasCaughtUp(state),
+  );
+
+const summaryOf = weakMapMemoize(
+  (
+    thread: Thread,
+    conversation: ConversationDetails,
+    queued: OutboxItem[],
+    draft: Draft | undefined,
+    viewerId: string,
+    queuedMark = 0,
+  ): ChatSummary => {
+    const {messages, completeAfterId} = thread;
+    const latest = entriesIn(messages, queued, viewerId, completeAfterId).at(
+      -1,
+    );
+    return {
+      conversation,
+      latest,
+      activeAt: latest?.at ?? conversation.lastMessageAt,
+      unreadCount: thread.unreadIds.filter(id => id > queuedMark).length,
+      isMentioned: thread.unreadMentionIds.some(id => id > queuedMark),
+      hasUnsent: queued.some(item => item.failure === null),
+      hasFailed: queued.some(item => item.failure !== null),
+      draft,
+    };
+  },
+);
+
+/** Opening a direct chat tells the colleague nothing until something is said in it. */
+const isListed = (
+  {conversation, latest, draft}: ChatSummary,
+  viewerId: string,
+) =>
+  conversation.type === 'group' ||
+  conversation.createdBy === viewerId ||
+  Boolean(latest ?? draft);
+
+/** Most recently active first. A summary keeps its identity while its chat does not change. */
 export const selectChats = createSelector(
-  [(state: LiveState) => state.chat.threads, selectItems, selectViewerId],
-  (threads, items, viewerId) =>
-    Object.values(threads)
-      .flatMap((thread): ChatSummary[] => {
-        const {conversation} = thread;
-        if (!conversation) {
-          return [];
-        }
-        const entries = entriesOf(thread, items, viewerId, conversation.id);
-        const latest = entries.at(-1);
-        return [
-          {
-            conversation,
-            latest,
-            activeAt: latest?.at ?? conversation.lastMessageAt,
-            unreadCount: thread.unreadIds.length,
-            hasFailed: entries.some(entry => entry.status === 'failed'),
-          },
-        ];
+  [
+    (state: LiveState) => state.chat.threads,
+    selectUnsentByChat,
+    selectQueuedMarks,
+    selectDrafts,
+    selectViewerId,
+    selectHasCaughtUp,
+  ],
+  (threads, unsent, marks, drafts, viewerId, hasCaughtUp) =>
+    Object.keys({...threads, ...unsent})
+      .flatMap(id => {
+        const thread = threads[id] ?? NO_THREAD;
+        const queued = unsent[id] ?? NOTHING_QUEUED;
+        const details = conversationOf(thread, queued, hasCaughtUp);
+        return details
+          ? summaryOf(thread, details, queued, drafts[id], viewerId, marks[id])
+          : [];
       })
+      .filter(chat => isListed(chat, viewerId))
       .sort((a, b) => Date.parse(b.activeAt) - Date.parse(a.activeAt)),
 );
 
@@ -135,8 +210,8 @@ export const selectUnreadTotal = createSelector([selectChats], chats =>
 );
 
 export const selectDirectChat = (state: LiveState, colleagueId: string) =>
-  selectChats(state).find(
-    ({conversation}) =>
-      conversation.type === 'direct' &&
-      conversation.memberIds.includes(colleagueId),
-  )?.conversation;
+  Object.values(state.chat.threads)
+    .map(thread => thread.conversation)
+    .find(
+      chat => chat?.type === 'direct' && chat.memberIds.includes(colleagueId),
+    ) ?? undefined;

@@ -1,16 +1,13 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
-import type {
-  Conversation,
-  Message,
-  Page,
-  ServerFrame,
-} from '@staffroom/protocol';
+import type {Conversation, Message, ServerFrame} from '@staffroom/protocol';
 
 import {cacheRestored, framesReceived, isSessionEnd} from './actions';
 import {
+  type Span,
   type Thread,
   advanceReadMark,
   emptyThread,
+  takeDeparture,
   takeMessage,
   takeSummary,
   trim,
@@ -22,6 +19,8 @@ const MESSAGES_IN_MEMORY = 500;
 export interface ChatState {
   viewerId: string;
   threads: Record<string, Thread>;
+  /** For a chat opened far back: the stretch that is shown in place of its latest messages. */
+  windows: Record<string, Span>;
   /** Catch-up brings every message above this id. */
   messagesAfterId: number;
   /** Counts resets, so that a reply to a request from before one can be told. */
@@ -32,6 +31,7 @@ export interface ChatState {
 const initialState: ChatState = {
   viewerId: '',
   threads: {},
+  windows: {},
   messagesAfterId: 0,
   generation: 0,
   openId: null,
@@ -48,17 +48,30 @@ function applyFrame(chat: ChatState, frame: ServerFrame) {
         chat.viewerId,
         frame.conversation,
       );
+    case 'conversation.removed':
+      delete chat.windows[frame.conversationId];
+      return takeDeparture(threadOf(chat, frame.conversationId), frame.version);
+    case 'read.update':
+      return advanceReadMark(
+        threadOf(chat, frame.conversationId),
+        chat.viewerId,
+        {...frame, readAt: frame.at},
+      );
     case 'message.new':
     case 'message.ack':
+    case 'message.update':
+    case 'reaction.update':
       return frame.message && applyMessage(chat, frame.message);
   }
 }
 
 function applyMessage(chat: ChatState, message: Message) {
-  const thread = threadOf(chat, message.conversationId);
+  const {conversationId} = message;
+  const thread = threadOf(chat, conversationId);
   takeMessage(thread, chat.viewerId, message);
   if (
-    chat.openId !== message.conversationId &&
+    chat.openId !== conversationId &&
+    !chat.windows[conversationId] &&
     Object.keys(thread.messages).length > MESSAGES_IN_MEMORY
   ) {
     trim(thread, MESSAGES_IN_MEMORY / 2);
@@ -68,9 +81,35 @@ function applyMessage(chat: ChatState, message: Message) {
 interface HistoryReply {
   conversationId: string;
   generation: number;
-  /** The page holds the messages from this id downwards. */
-  fromId: number;
-  page: Page<Message>;
+  /** Every message that the span holds. */
+  messages: Message[];
+  span: Span;
+  opensWindow?: boolean;
+}
+
+/** Grows the window and the latest messages by a span that touches them, and joins them if they meet. */
+function takeSpan(chat: ChatState, thread: Thread, reply: HistoryReply) {
+  const {conversationId, span} = reply;
+  if (reply.opensWindow) {
+    chat.windows[conversationId] = {...span};
+  }
+  const window = chat.windows[conversationId];
+  if (
+    window &&
+    span.upToId >= window.afterId &&
+    span.afterId <= window.upToId
+  ) {
+    window.afterId = Math.min(window.afterId, span.afterId);
+    window.upToId = Math.max(window.upToId, span.upToId);
+  }
+  for (const known of [span, window]) {
+    if (known && known.upToId >= thread.completeAfterId) {
+      thread.completeAfterId = Math.min(thread.completeAfterId, known.afterId);
+    }
+  }
+  if (window && window.upToId >= thread.completeAfterId) {
+    delete chat.windows[conversationId];
+  }
 }
 
 export const chatSlice = createSlice({
@@ -84,23 +123,25 @@ export const chatSlice = createSlice({
       applyFrame(chat, {type: 'conversation.update', conversation});
     },
     historyReceived(chat, {payload}: PayloadAction<HistoryReply>) {
-      const {conversationId, generation, fromId, page} = payload;
-      const thread = chat.threads[conversationId];
-      if (
-        !thread ||
-        generation !== chat.generation ||
-        thread.completeAfterId > fromId
-      ) {
-        return;
+      const thread = chat.threads[payload.conversationId];
+      if (thread && payload.generation === chat.generation) {
+        payload.messages.forEach(message =>
+          takeMessage(thread, chat.viewerId, message),
+        );
+        takeSpan(chat, thread, payload);
       }
-      page.items.forEach(message =>
-        takeMessage(thread, chat.viewerId, message),
-      );
-      const oldest = page.next === null ? undefined : page.items.at(-1);
-      thread.completeAfterId = Math.min(
-        thread.completeAfterId,
-        oldest ? Number(oldest.id) - 1 : 0,
-      );
+    },
+    messageFetched(
+      chat,
+      {payload}: PayloadAction<{generation: number; message: Message}>,
+    ) {
+      if (payload.generation === chat.generation) {
+        const thread = threadOf(chat, payload.message.conversationId);
+        takeMessage(thread, chat.viewerId, payload.message);
+      }
+    },
+    windowClosed(chat, {payload: id}: PayloadAction<string>) {
+      delete chat.windows[id];
     },
     chatOpened(chat, {payload: id}: PayloadAction<string>) {
       chat.openId = id;
@@ -110,19 +151,16 @@ export const chatSlice = createSlice({
         chat.openId = null;
       }
     },
-    /** Clears the unread count on this device. */
+    /** The server has the viewer's mark, though the frame that says so may be late or lost. */
     messageSeen(
       chat,
       {payload}: PayloadAction<{conversationId: string; id: string}>,
     ) {
-      const thread = chat.threads[payload.conversationId];
-      if (thread) {
-        advanceReadMark(thread, chat.viewerId, {
-          userId: chat.viewerId,
-          lastReadMessageId: payload.id,
-          readAt: null,
-        });
-      }
+      advanceReadMark(threadOf(chat, payload.conversationId), chat.viewerId, {
+        userId: chat.viewerId,
+        lastReadMessageId: payload.id,
+        readAt: null,
+      });
     },
   },
   extraReducers: builder =>
@@ -130,6 +168,7 @@ export const chatSlice = createSlice({
       .addCase(framesReceived, (chat, {payload: {reset, frames}}) => {
         if (reset) {
           chat.threads = {};
+          chat.windows = {};
           chat.messagesAfterId = Number(reset.messagesAfterId);
           chat.generation++;
         }
@@ -149,6 +188,8 @@ export const chatSlice = createSlice({
 export const {
   conversationReceived,
   historyReceived,
+  messageFetched,
+  windowClosed,
   chatOpened,
   chatClosed,
   messageSeen,

@@ -7,7 +7,7 @@ import {
 } from '@staffroom/protocol';
 import {wipeCaches} from 'src/socket/cacheStorage';
 import {type FrameSource, createEngine} from 'src/socket/engine';
-import type {Intent} from 'src/socket/outboxItems';
+import {type Intent, readUpTo} from 'src/socket/outboxItems';
 import {outboxStorage} from 'src/socket/outboxStorage';
 import type {Ports} from 'src/socket/ports';
 import {createTurns} from 'src/socket/storage';
@@ -15,11 +15,14 @@ import {createTurns} from 'src/socket/storage';
 import type {AuthState} from '../authSlice';
 import {framesReceived} from './actions';
 import {keepCache} from './cacheKeeper';
-import {selectDirectChat} from './chatSelectors';
-import {conversationReceived, historyReceived} from './chatSlice';
-import {outboxChanged} from './outboxSlice';
+import {selectDirectChat, selectMyReadMark} from './chatSelectors';
+import {conversationReceived, messageSeen} from './chatSlice';
+import {keepDrafts, wipeDrafts} from './draftKeeper';
+import {createHistory} from './history';
+import {outboxChanged, uploadProgressed} from './outboxSlice';
 import type {LiveState} from './reducers';
 import {statusChanged} from './syncSlice';
+import {createTyping} from './typing';
 
 export type LiveStore = Pick<
   Store<LiveState & {auth: AuthState}>,
@@ -39,6 +42,7 @@ export function createLive(
   // These outlive a session, so that one person's wipe is over before the next one's first read.
   const cacheTurns = createTurns();
   const outboxTurns = createTurns();
+  const history = createHistory(store, ports.api);
   let session: ReturnType<typeof openSession> | null = null;
   let userId: string | undefined;
 
@@ -50,32 +54,50 @@ export function createLive(
       cursor: () => getState().sync.cursor,
       onDelivery(delivery, source) {
         dispatch(framesReceived(delivery));
-        delivery.frames.forEach(frame =>
-          listeners.forEach(listener => listener(frame, source)),
-        );
+        delivery.frames.forEach(frame => {
+          typing.hear(frame);
+          listeners.forEach(listener => listener(frame, source));
+        });
       },
-      onOutbox: items => dispatch(outboxChanged(items)),
+      outboxEvents: {
+        onChange: items => dispatch(outboxChanged(items)),
+        onUploadProgress: (clientId, fraction) =>
+          dispatch(uploadProgressed({clientId, fraction})),
+        onDelivered(intent) {
+          if (intent.kind === 'read') {
+            const {conversationId, lastReadMessageId} = intent;
+            dispatch(messageSeen({conversationId, id: lastReadMessageId}));
+          }
+        },
+      },
       onStatus: status => dispatch(statusChanged(status)),
       onStale,
     });
+    const typing = createTyping(dispatch, ports.schedule, engine.send);
     void engine.outbox.resume();
+    const drafts = keepDrafts(store, ports.storage, {
+      userId: id,
+      inTurn: outboxTurns,
+    });
     void cache.restored.then(engine.wake);
-    return {cache, engine};
+    return {cache, engine, typing, drafts};
   }
 
   function closeSession() {
-    session?.engine.stop();
-    session?.cache.stop();
+    Object.values(session ?? {}).forEach(part => part.stop());
     session = null;
   }
 
   // What a failed wipe leaves is under its owner's id, where nobody else's session looks.
   const forgetCaches = () =>
     void cacheTurns(() => wipeCaches(ports)).catch(() => undefined);
-  const forgetOutbox = (id: string) =>
-    void outboxTurns(outboxStorage(ports.storage, id).wipe).catch(
-      () => undefined,
-    );
+  const forgetUnsent = (id: string) =>
+    void outboxTurns(() =>
+      Promise.all([
+        outboxStorage(ports.storage, id).wipe(),
+        wipeDrafts(ports.storage, id),
+      ]),
+    ).catch(() => undefined);
 
   function followUser() {
     const leaverId = userId;
@@ -87,7 +109,7 @@ export function createLive(
     if (leaverId) {
       forgetCaches();
       if (!getState().outbox.outlivesSession) {
-        forgetOutbox(leaverId);
+        forgetUnsent(leaverId);
       }
     }
     session = userId ? openSession(userId) : null;
@@ -98,6 +120,19 @@ export function createLive(
       throw new Error('Nobody is signed in');
     }
     return session.engine.outbox;
+  }
+
+  async function queue(intent: Intent) {
+    const {kind, conversationId} = intent;
+    const readMark = Number(selectMyReadMark(getState(), conversationId));
+    if (kind === 'read' && readUpTo(intent) <= readMark) {
+      return;
+    }
+    await outbox().add(intent);
+    if (kind === 'message') {
+      session?.typing.finish(conversationId);
+      history.showLatest(conversationId);
+    }
   }
 
   async function startChat(memberIds: string[]) {
@@ -115,11 +150,16 @@ export function createLive(
   }
 
   return {
+    ...history,
     /** Resolves once the item is safe in storage, and rejects if it is not. */
-    queue: async (intent: Intent) => outbox().add(intent),
+    queue,
     retry: async (clientId: string) => outbox().retry(clientId),
+    /** Drops a failed item, or a message that has not left. False when it is too late for that. */
     discard: async (clientId: string) => outbox().discard(clientId),
-    /** For what is only worth sending now, such as typing. False when there is no socket. */
+    /** Call it on every key press. */
+    typing: (conversationId: string) =>
+      session?.typing.announce(conversationId),
+    /** For what is only worth sending now. False when there is no socket. */
     sendNow: (frame: ClientFrame) => session?.engine.send(frame) ?? false,
     /** Hears each frame once the store has it. Returns the way to stop. */
     onFrame(listener: FrameListener) {
@@ -132,15 +172,6 @@ export function createLive(
         selectDirectChat(getState(), colleagueId) ??
         (await startChat([colleagueId]));
       return conversation.id;
-    },
-    async loadOlder(conversationId: string) {
-      const {generation, threads} = getState().chat;
-      const fromId = threads[conversationId]?.completeAfterId ?? 0;
-      const page = await ports.api.request(chatEndpoints.history, {
-        params: {id: conversationId},
-        query: {cursor: String(fromId + 1)},
-      });
-      dispatch(historyReceived({conversationId, generation, fromId, page}));
     },
     /** The network or the app has come back. */
     wake: () => {

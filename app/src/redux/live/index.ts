@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {apiClient} from 'src/apis/client';
+import {uploadPhoto} from 'src/apis/photos';
 import {watchForeground} from 'src/device/foreground';
 import {watchNetwork} from 'src/device/network';
 import {newId} from 'src/device/newId';
+import {photoFiles} from 'src/device/photoFiles';
 import {
   listenTo,
   scheduleWithTimeout,
@@ -22,6 +24,11 @@ const ports: Ports = {
   openSocket: (token, handlers) =>
     listenTo(new WebSocket(socketUrl(apiClient.serverUrl(), token)), handlers),
   storage: AsyncStorage,
+  photos: {
+    upload: (photo, options) =>
+      uploadPhoto(apiClient, photoFiles, photo, options),
+    remove: id => photoFiles.remove(id),
+  },
   schedule: scheduleWithTimeout,
   now: () => new Date(),
   newId,

@@ -5,6 +5,7 @@ import {draftsSlice} from './draftsSlice';
 import {outboxSlice} from './outboxSlice';
 import {peopleSlice} from './peopleSlice';
 import {syncSlice} from './syncSlice';
+import {typingSlice} from './typingSlice';
 
 export const liveReducers = {
   people: peopleSlice.reducer,
@@ -12,6 +13,7 @@ export const liveReducers = {
   drafts: draftsSlice.reducer,
   outbox: outboxSlice.reducer,
   sync: syncSlice.reducer,
+  typing: typingSlice.reducer,
 };
 
 export type LiveState = StateFromReducersMapObject<typeof liveReducers>;

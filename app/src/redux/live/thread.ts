@@ -1,24 +1,41 @@
 import {
   type Conversation,
+  type Member,
   type Message,
   UNREAD_IDS_CAP,
   countsAsUnread,
 } from '@staffroom/protocol';
 
-export type ConversationDetails = Omit<
+export interface ConversationDetails extends Omit<
   Conversation,
-  'lastMessage' | 'unreadCount' | 'unreadIds'
->;
+  'lastMessage' | 'unreadCount' | 'unreadIds' | 'unreadMentionIds'
+> {
+  /** The viewer is no longer in it. It has no members, and is shown only for what is unsent. */
+  isRemoved?: boolean;
+}
+
+type ReadMark = Pick<Member, 'userId' | 'lastReadMessageId' | 'readAt'>;
+
+/** The messages whose ids are above `afterId`, up to and including `upToId`. */
+export interface Span {
+  afterId: number;
+  upToId: number;
+}
 
 /** What this device knows of one conversation. The functions that change it take an Immer draft. */
 export interface Thread {
-  /** Null while its messages have arrived ahead of it. */
+  /** Null while its messages have arrived ahead of it, and after the viewer's departure. */
   conversation: ConversationDetails | null;
   messages: Record<string, Message>;
   /** Every message above this id is known. Others may be held, but listing them would hide a gap. */
   completeAfterId: number;
   /** Newest first. */
   unreadIds: number[];
+  unreadMentionIds: number[];
+  /** Marks that arrived ahead of the news that their readers are members. */
+  earlyMarks: Record<string, ReadMark>;
+  /** When the viewer last left or was removed. Nothing older is taken in again. */
+  departure: {version: number; name: string | null} | null;
 }
 
 export const emptyThread = (completeAfterId: number): Thread => ({
@@ -26,30 +43,52 @@ export const emptyThread = (completeAfterId: number): Thread => ({
   messages: {},
   completeAfterId,
   unreadIds: [],
+  unreadMentionIds: [],
+  earlyMarks: {},
+  departure: null,
 });
 
 const memberOf = (thread: Thread, userId: string) =>
   thread.conversation?.members.find(member => member.userId === userId);
 
-const joinedAfterId = (thread: Thread, viewerId: string) =>
-  Number(memberOf(thread, viewerId)?.joinedAfterId ?? 0);
+export const visibleAfterId = (thread: Thread, viewerId: string) =>
+  Math.max(
+    Number(memberOf(thread, viewerId)?.joinedAfterId ?? 0),
+    thread.departure?.version ?? 0,
+  );
+
+export const readMarkOf = (thread: Thread, userId: string) =>
+  Number(memberOf(thread, userId)?.lastReadMessageId ?? 0);
 
 /** Oldest first. */
-export const listedIds = (thread: Thread) =>
-  Object.keys(thread.messages)
+export const idsAbove = (messages: Thread['messages'], afterId: number) =>
+  Object.keys(messages)
     .map(Number)
-    .filter(id => id > thread.completeAfterId)
+    .filter(id => id > afterId)
     .sort((a, b) => a - b);
 
-export const hasOlder = (thread: Thread, viewerId: string) =>
-  thread.completeAfterId > joinedAfterId(thread, viewerId);
+export const listedIds = (thread: Thread) =>
+  idsAbove(thread.messages, thread.completeAfterId);
 
-function mergeUnread(thread: Thread, viewerId: string, ids: number[] = []) {
-  const readUpTo = Number(memberOf(thread, viewerId)?.lastReadMessageId ?? 0);
-  thread.unreadIds = [...new Set([...thread.unreadIds, ...ids])]
-    .filter(id => id > readUpTo)
-    .sort((a, b) => b - a)
-    .slice(0, UNREAD_IDS_CAP);
+function mergeUnread(
+  thread: Thread,
+  viewerId: string,
+  ids: number[] = [],
+  mentionIds: number[] = [],
+) {
+  const readUpTo = readMarkOf(thread, viewerId);
+  const merge = (known: number[], added: number[]) =>
+    [...new Set([...known, ...added])]
+      .filter(id => id > readUpTo)
+      .sort((a, b) => b - a)
+      .slice(0, UNREAD_IDS_CAP);
+  thread.unreadIds = merge(thread.unreadIds, ids);
+  thread.unreadMentionIds = merge(thread.unreadMentionIds, mentionIds);
+}
+
+function forgetUnread(thread: Thread, isGone: (id: number) => boolean) {
+  thread.unreadIds = thread.unreadIds.filter(id => !isGone(id));
+  thread.unreadMentionIds = thread.unreadMentionIds.filter(id => !isGone(id));
 }
 
 export function takeMessage(
@@ -60,32 +99,37 @@ export function takeMessage(
   const id = Number(message.id);
   const knownVersion = thread.messages[id]?.version ?? -1;
   if (
-    id <= joinedAfterId(thread, viewerId) ||
+    id <= visibleAfterId(thread, viewerId) ||
     message.version <= knownVersion
   ) {
     return;
   }
   thread.messages[id] = message;
+  if (message.editedAt || message.deletedAt) {
+    forgetUnread(thread, unread => unread === id);
+  }
   if (countsAsUnread(message, viewerId)) {
-    mergeUnread(thread, viewerId, [id]);
-  } else if (message.deletedAt) {
-    thread.unreadIds = thread.unreadIds.filter(unread => unread !== id);
+    const mentions = message.mentionIds?.includes(viewerId) ? [id] : [];
+    mergeUnread(thread, viewerId, [id], mentions);
   }
 }
 
 export function advanceReadMark(
   thread: Thread,
   viewerId: string,
-  mark: {userId: string; lastReadMessageId: string; readAt: string | null},
+  {userId, lastReadMessageId, readAt}: ReadMark,
 ) {
-  const member = memberOf(thread, mark.userId);
-  if (
-    member &&
-    Number(mark.lastReadMessageId) > Number(member.lastReadMessageId)
-  ) {
-    member.lastReadMessageId = mark.lastReadMessageId;
-    member.readAt = mark.readAt;
-    mergeUnread(thread, viewerId);
+  const known =
+    memberOf(thread, userId) ??
+    (thread.earlyMarks[userId] ??= {userId, lastReadMessageId, readAt});
+  if (lastReadMessageId === known.lastReadMessageId) {
+    known.readAt ??= readAt;
+  } else if (Number(lastReadMessageId) > Number(known.lastReadMessageId)) {
+    known.lastReadMessageId = lastReadMessageId;
+    known.readAt = readAt;
+    if (userId === viewerId) {
+      mergeUnread(thread, viewerId);
+    }
   }
 }
 
@@ -94,7 +138,11 @@ export function takeSummary(
   viewerId: string,
   summary: Conversation,
 ) {
-  const {lastMessage, unreadIds, unreadCount: _, ...details} = summary;
+  const {lastMessage, unreadIds, unreadMentionIds, ...counted} = summary;
+  const {unreadCount: _, ...details} = counted;
+  if (details.version < (thread.departure?.version ?? 0)) {
+    return;
+  }
   const known = thread.conversation;
   const isNewer = !known || details.version >= known.version;
   if (isNewer) {
@@ -104,24 +152,45 @@ export function takeSummary(
     };
   }
   // Read marks move without the version, so the older copy may hold the later mark.
-  (isNewer ? known : details)?.members.forEach(member =>
-    advanceReadMark(thread, viewerId, member),
-  );
-  dropUpTo(thread, joinedAfterId(thread, viewerId));
+  const marks = [
+    ...((isNewer ? known : details)?.members ?? []),
+    ...Object.values(thread.earlyMarks),
+  ];
+  for (const mark of marks.filter(({userId}) => memberOf(thread, userId))) {
+    advanceReadMark(thread, viewerId, mark);
+    delete thread.earlyMarks[mark.userId];
+  }
+  dropUpTo(thread, visibleAfterId(thread, viewerId));
 
   // With messages already listed, trimming may have left a gap between them and this one.
-  if (listedIds(thread).length === 0) {
+  if (isNewer && listedIds(thread).length === 0) {
     const belowLast = lastMessage ? Number(lastMessage.id) - 1 : 0;
     thread.completeAfterId = Math.min(thread.completeAfterId, belowLast);
   }
   if (lastMessage) {
     takeMessage(thread, viewerId, lastMessage);
   }
-  mergeUnread(
-    thread,
-    viewerId,
-    unreadIds.filter(id => !thread.messages[id]?.deletedAt).map(Number),
-  );
+  // A message that is held speaks for itself, and may have changed since the summary was made.
+  const notHeld = (ids: string[]) =>
+    ids.filter(id => !thread.messages[id]).map(Number);
+  mergeUnread(thread, viewerId, notHeld(unreadIds), notHeld(unreadMentionIds));
+}
+
+/** What lies above `version` stays: the viewer has been added again, and that news came first. */
+export function takeDeparture(thread: Thread, version: number) {
+  const {conversation, departure} = thread;
+  if (
+    version <= Math.max(conversation?.version ?? 0, departure?.version ?? 0)
+  ) {
+    return;
+  }
+  thread.departure = {
+    version,
+    name: conversation?.name ?? departure?.name ?? null,
+  };
+  thread.conversation = null;
+  dropUpTo(thread, version);
+  forgetUnread(thread, id => id <= version);
 }
 
 function dropUpTo(thread: Thread, lastDroppedId: number) {

@@ -46,7 +46,10 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
     const live = createLive(
       store,
       {
-        ...line.portsFor(client),
+        ...line.portsFor(
+          client,
+          disk.mountPhotos(() => isAlive),
+        ),
         storage: disk.mount(() => isAlive),
         schedule: clock.schedule,
         now: () => new Date(Date.now() + phone.clockErrorMs),
@@ -89,7 +92,7 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
     bubbles: (chatId: string) =>
       entries(chatId).map(({text, status}) => `${text} (${status})`),
     send: (conversationId: string, text: string) =>
-      app.live.queue({kind: 'text', conversationId, text}),
+      app.live.queue({kind: 'message', conversationId, text}),
     drained: () =>
       expect
         .poll(() => state().outbox.items.length, {interval: 5, timeout: 50_000})

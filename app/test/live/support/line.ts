@@ -1,9 +1,13 @@
 import type {ClientFrame, Endpoint, ServerFrame} from '@staffroom/protocol';
 import {ApiError} from 'src/apis/ApiError';
 import type {ApiClient} from 'src/apis/createApiClient';
+import {type PhotoFiles, uploadPhoto} from 'src/apis/photos';
 import {listenTo, socketUrl} from 'src/socket/platformPorts';
 import type {Ports} from 'src/socket/ports';
 import {WebSocket} from 'ws';
+
+export const offline = () =>
+  new ApiError({code: 'offline', message: 'Needs connection'});
 
 /** A device's line to the real server, with the faults that a test switches on. */
 export function createLine(serverUrl: string) {
@@ -16,6 +20,9 @@ export function createLine(serverUrl: string) {
     /** Runs once the server has answered a request, before the app hears of it. */
     delayReply: async (_endpoint: Endpoint, _reply: any): Promise<unknown> =>
       undefined,
+    /** Runs before an upload begins. It can hold it up, or throw. */
+    beforeUpload: async (): Promise<unknown> => undefined,
+    uploads: 0,
     sent: [] as ClientFrame[],
     /** Dropped frames included. */
     received: [] as ServerFrame[],
@@ -25,12 +32,25 @@ export function createLine(serverUrl: string) {
       sockets.forEach(socket => socket.terminate());
     },
 
-    portsFor: (client: ApiClient): Pick<Ports, 'api' | 'openSocket'> => ({
+    portsFor: (
+      client: ApiClient,
+      files: PhotoFiles,
+    ): Pick<Ports, 'api' | 'openSocket' | 'photos'> => ({
+      photos: {
+        remove: files.remove,
+        async upload(photo, options) {
+          await line.beforeUpload();
+          if (line.isCut) throw offline();
+          const uploaded = await uploadPhoto(client, files, photo, options);
+          line.uploads++;
+          return uploaded;
+        },
+      },
+
       api: {
         accessToken: client.accessToken,
         async request(endpoint, input) {
-          if (line.isCut)
-            throw new ApiError({code: 'offline', message: 'Needs connection'});
+          if (line.isCut) throw offline();
           const reply = await client.request(endpoint, input);
           await line.delayReply(endpoint, reply);
           return reply;

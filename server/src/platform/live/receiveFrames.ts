@@ -38,7 +38,7 @@ export function frameReceiver(
 
   function refuse(client: Client, sent: unknown, error: unknown) {
     if (!(error instanceof Refusal)) log.error({err: error}, 'A frame failed');
-    const {code, message, retryAfterMs} = (
+    const {code, message, field, retryAfterMs} = (
       error instanceof Refusal ? error : serverFault()
     ).body;
     const clientId = withClientId.safeParse(sent).data?.clientId ?? null;
@@ -47,6 +47,7 @@ export function frameReceiver(
       clientId,
       code,
       message,
+      field,
       retry: isTemporary(code),
       retryAfterMs,
     });
