@@ -33,7 +33,7 @@ interface OutboxOptions extends OutboxEvents {
   userId: string;
   inTurn: InTurn;
   isConnected(): boolean;
-  send(frame: ClientFrame): boolean;
+  send: (frame: ClientFrame) => boolean;
   onUnanswered: () => void;
 }
 
@@ -51,9 +51,9 @@ function outcomeOfUpload(error: unknown): Outcome {
 
 /** What one user has sent and the server has not yet acknowledged. */
 export function createOutbox(ports: Ports, options: OutboxOptions) {
-  const {userId, inTurn, onUnanswered} = options;
+  const {userId, inTurn, send, onUnanswered} = options;
   const queue = createQueue(ports, {userId, inTurn, onChange: showAndSend});
-  const lanes = createLanes(ports.schedule, {depart, onUnanswered});
+  const lanes = createLanes(ports.schedule, {prepare, send, onUnanswered});
   let stopped = false;
 
   function showAndSend() {
@@ -89,7 +89,7 @@ export function createOutbox(ports: Ports, options: OutboxOptions) {
     }
   }
 
-  async function depart(clientId: string, signal: AbortSignal) {
+  async function prepare(clientId: string, signal: AbortSignal) {
     let item = queue.get(clientId);
     const photo = item && photoOf(item);
     if (photo) {
@@ -102,7 +102,7 @@ export function createOutbox(ports: Ports, options: OutboxOptions) {
     if (item?.intent.kind === 'message' && !item.hasLeft && canLeave()) {
       item = await queue.note(clientId, {hasLeft: true});
     }
-    return item !== undefined && canLeave() && options.send(frameFor(item));
+    return item && canLeave() ? frameFor(item) : undefined;
   }
 
   async function conclude(item: OutboxItem, outcome: Outcome) {

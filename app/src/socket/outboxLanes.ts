@@ -1,3 +1,5 @@
+import type {ClientFrame} from '@staffroom/protocol';
+
 import {type OutboxItem, laneOf} from './outboxItems';
 import type {Schedule} from './ports';
 import {type Alarm, TIMING, backoffMs, createAlarm} from './timing';
@@ -11,8 +13,13 @@ interface Flight {
 }
 
 interface LaneEvents {
-  /** Uploads the item's photo if need be, and sends it. False when it was not sent. */
-  depart(clientId: string, signal: AbortSignal): Promise<boolean>;
+  /** Uploads the item's photo if need be. Undefined when the item cannot go now. */
+  prepare(
+    clientId: string,
+    signal: AbortSignal,
+  ): Promise<ClientFrame | undefined>;
+  /** False when there is no socket to send it on. */
+  send: (frame: ClientFrame) => boolean;
   onUnanswered(): void;
 }
 
@@ -24,11 +31,11 @@ export function createLanes(schedule: Schedule, events: LaneEvents) {
     const {signal} = flight.released;
     flight.stage = 'leaving';
     flight.resend.clear();
-    const wasSent = await events.depart(flight.item.clientId, signal);
+    const frame = await events.prepare(flight.item.clientId, signal);
     if (signal.aborted || flight.resend.isSet()) {
       return;
     }
-    if (!wasSent) {
+    if (!frame || !events.send(frame)) {
       return postpone(flight.item);
     }
     flight.stage = 'sent';

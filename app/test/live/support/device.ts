@@ -14,9 +14,12 @@ import {createLive} from 'src/redux/live/createLive';
 import {liveReducers} from 'src/redux/live/reducers';
 import {expect, onTestFinished} from 'vitest';
 
+import {plainImage} from '../../../../server/test/support/photos';
 import {createClock} from './clock';
 import {type Disk, createDisk} from './disk';
 import {createLine} from './line';
+
+const JPEG = await plainImage().jpeg().toBuffer();
 
 /** A phone running the app's own client, store, socket and outbox. Two that share a disk are two tabs. */
 export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
@@ -93,6 +96,12 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
       entries(chatId).map(({text, status}) => `${text} (${status})`),
     send: (conversationId: string, text: string) =>
       app.live.queue({kind: 'message', conversationId, text}),
+    /** A photo in the app's own storage, ready to be queued. */
+    keepPhoto(bytes = JPEG) {
+      const photo = {id: randomUUID(), width: 40, height: 30};
+      disk.photos.set(photo.id, bytes);
+      return photo;
+    },
     drained: () =>
       expect
         .poll(() => state().outbox.items.length, {interval: 5, timeout: 50_000})

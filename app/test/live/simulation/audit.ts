@@ -1,0 +1,106 @@
+import type {Conversation, Message} from '@staffroom/protocol';
+
+import {type Deed, EMOJI, tagOf} from './people';
+
+/** A device's deeds go in order, but two devices race: the last of any one of them may stand. */
+function mayStand<Value>(
+  deeds: Deed[],
+  valueOf: (intent: any) => Value,
+  initial: Value,
+) {
+  const standing = deeds.filter(
+    (deed, index) =>
+      !deeds
+        .slice(index + 1)
+        .some(later => later.device === deed.device && later.isPromised),
+  );
+  const values = standing.map(deed => valueOf(deed.intent));
+  return deeds.some(deed => deed.isPromised) ? values : [initial, ...values];
+}
+
+/** Every way in which one chat on the server differs from what people asked for. */
+export function audit(
+  chat: Conversation,
+  messages: Message[],
+  allDeeds: Deed[],
+) {
+  const problems: string[] = [];
+  const deeds = allDeeds.filter(deed => deed.intent.conversationId === chat.id);
+  const ofKind = (kind: string) =>
+    deeds.filter(deed => deed.intent.kind === kind);
+  const about = (kind: string, {id}: Message) =>
+    ofKind(kind).filter(deed => (deed.intent as any).messageId === id);
+  const written = messages.filter(message => !message.line);
+  const tags = written.map(message =>
+    message.deletedAt ? about('delete', message)[0]?.tag : tagOf(message.text),
+  );
+
+  const lastPlaceOf = new Map();
+  for (const {tag, device, isPromised, intent} of ofKind('message')) {
+    const copies = tags.filter(other => other === tag).length;
+    const place = tags.indexOf(tag);
+    if (copies > 1) problems.push(`${tag} is stored ${copies} times`);
+    if (copies === 0) {
+      if (isPromised) problems.push(`${tag} is lost`);
+      continue;
+    }
+    if (place < lastPlaceOf.get(device))
+      problems.push(`${tag} is out of order`);
+    lastPlaceOf.set(device, place);
+    const {imageKey, deletedAt} = written[place]!;
+    if ((intent as any).photo && !imageKey && !deletedAt)
+      problems.push(`${tag} lost its photo`);
+  }
+
+  written.forEach((message, place) => {
+    const tag = tags[place];
+    const check = (what: string, isRight: boolean) =>
+      isRight || problems.push(`${tag} has the wrong ${what}`);
+    check(
+      'origin',
+      ofKind('message').some(
+        deed => deed.tag === tag && deed.userId === message.senderId,
+      ),
+    );
+    check(
+      'deletion',
+      mayStand(about('delete', message), () => true, false).includes(
+        Boolean(message.deletedAt),
+      ),
+    );
+    if (message.deletedAt) return;
+    check(
+      'text',
+      mayStand(about('edit', message), edit => edit.text, tag).includes(
+        message.text,
+      ),
+    );
+    for (const userId of chat.memberIds) {
+      for (const emoji of EMOJI) {
+        const taps = about('react', message).filter(
+          deed =>
+            deed.userId === userId && (deed.intent as any).emoji === emoji,
+        );
+        const isOn = message.reactions[emoji]?.includes(userId) ?? false;
+        check(emoji, mayStand(taps, tap => tap.on, false).includes(isOn));
+      }
+    }
+  });
+
+  for (const {userId, joinedAfterId, lastReadMessageId} of chat.members) {
+    const furthest = (marks: Deed[]) =>
+      Math.max(
+        Number(joinedAfterId),
+        ...marks.map(deed => Number((deed.intent as any).lastReadMessageId)),
+      );
+    const marks = ofKind('read').filter(deed => deed.userId === userId);
+    const mark = Number(lastReadMessageId);
+    if (
+      mark < furthest(marks.filter(deed => deed.isPromised)) ||
+      mark > furthest(marks)
+    ) {
+      problems.push(`the read mark at ${mark} is wrong`);
+    }
+  }
+  return problems;
+}
