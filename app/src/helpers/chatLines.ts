@@ -51,3 +51,13 @@ export function describeLine(line: ChatLine, senderId: string, nameOf: NameOf) {
         : `${actor} dismissed ${whom(line.userId)} as admin`;
   }
 }
+
+const SHORT_NAME_LETTERS = 16;
+
+/** The first word of a name, so that it leaves room for what was said. */
+export function shortName(name: string) {
+  const letters = [...name.replace(/\s.*/, '')];
+  return letters.length > SHORT_NAME_LETTERS
+    ? `${letters.slice(0, SHORT_NAME_LETTERS).join('')}…`
+    : letters.join('');
+}

@@ -1,6 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {OverlayProviders} from 'src/contexts/OverlayProviders';
 import {selectAuthStatus, selectUser} from 'src/redux/authSlice';
@@ -10,8 +9,9 @@ import {colors} from 'src/theme';
 import {TabNavigator} from './TabNavigator';
 import {WithOfflineNotice} from './components/WithOfflineNotice';
 import {navigationRef} from './navigationRef';
-import {linkingFor, screensFor} from './routes';
+import {screensFor} from './routes';
 import type {RootParamList} from './types';
+import {useLinks} from './useLinks';
 
 const Stack = createStackNavigator<RootParamList>();
 
@@ -23,7 +23,7 @@ const theme = {
 export function RootNavigator() {
   const status = useAppSelector(selectAuthStatus);
   const user = useAppSelector(selectUser);
-  const linking = useMemo(() => linkingFor(user), [user]);
+  const links = useLinks(user);
   if (status === 'starting') return null;
 
   return (
@@ -32,7 +32,7 @@ export function RootNavigator() {
       key={user?.id}
       ref={navigationRef}
       theme={theme}
-      linking={linking}
+      {...links}
       documentTitle={{
         formatter: (options, route) =>
           `${String(options?.title ?? route?.name ?? '')} · Staffroom`,

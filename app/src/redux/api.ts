@@ -26,7 +26,7 @@ export const byCursor = {
   getNextPageParam: (lastPage: Page<unknown>) => lastPage.next,
 };
 
-const baseQuery: BaseQueryFn<Call, unknown, Failure> = (run, {signal}) =>
+export const baseQuery: BaseQueryFn<Call, unknown, Failure> = (run, {signal}) =>
   run(signal).then(
     data => ({data}),
     (error: unknown) => ({error: failureOf(error)}),

@@ -5,6 +5,7 @@ import {createTransform, persistReducer} from 'redux-persist';
 import {api} from './api';
 import {authSlice} from './authSlice';
 import {liveReducers} from './live';
+import {searchApi} from './searchApi';
 import {repliesToStore} from './storedReplies';
 
 // With a timeout, slow storage would start the app empty and then be overwritten.
@@ -33,5 +34,6 @@ export const rootReducer = combineReducers({
     },
     keepOutdatedReplies,
   ),
+  [searchApi.reducerPath]: searchApi.reducer,
   ...liveReducers,
 });

@@ -3,6 +3,7 @@ import {PERSIST, REGISTER} from 'redux-persist';
 
 import {api} from './api';
 import {rootReducer} from './rootReducer';
+import {searchApi} from './searchApi';
 import {sessionListener} from './sessionListener';
 
 export const createStore = () =>
@@ -16,7 +17,7 @@ export const createStore = () =>
           ignoreState: true,
           ignoredActions: [PERSIST, REGISTER],
         },
-      }).concat(api.middleware, sessionListener.middleware),
+      }).concat(api.middleware, searchApi.middleware, sessionListener.middleware),
   });
 
 export type AppStore = ReturnType<typeof createStore>;

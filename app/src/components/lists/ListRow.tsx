@@ -9,7 +9,7 @@ import {
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Icon, type IconName} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
-import {colors, opacities, sizes, spacing} from 'src/theme';
+import {colors, opacities, radii, sizes, spacing} from 'src/theme';
 
 type Props = {
   title: string;
@@ -22,6 +22,8 @@ type Props = {
   danger?: boolean;
   /** Cuts long text short, as for names; otherwise it wraps. */
   singleLine?: boolean;
+  /** Draws it as a tinted card, as for a group's members. */
+  filled?: boolean;
   onPress?: () => void;
   disabled?: boolean;
   role?: Role;
@@ -38,6 +40,7 @@ export function ListRow({
   chevron,
   danger,
   singleLine,
+  filled,
   onPress,
   disabled,
   role = 'button',
@@ -68,15 +71,15 @@ export function ListRow({
       {chevron && <Icon name="chevron-right" color="fieldBorder" />}
     </>
   );
-  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, filled && styles.filled, style]}>{content}</View>;
   return (
     <Touchable
       role={role}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.row, disabled && styles.disabled, style]}
-      pressedStyle={styles.pressed}>
+      style={[styles.row, filled && styles.filled, disabled && styles.disabled, style]}
+      pressedStyle={filled ? undefined : styles.pressed}>
       {content}
     </Touchable>
   );
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     outlineOffset: -spacing.xxs,
   },
+  filled: {borderRadius: radii.panel, backgroundColor: colors.fill},
   texts: {flex: 1},
   pressed: {backgroundColor: colors.fill},
   disabled: {opacity: opacities.disabled},

@@ -1,9 +1,11 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import type {IconName} from 'src/components/text/Icon';
 import {colors, radii, sizes, spacing} from 'src/theme';
 
 import {ListRow} from './ListRow';
 
 type Props = {
+  icon?: IconName;
   title: string;
   subtitle?: string;
   value: boolean;

@@ -2,15 +2,22 @@ import type {FeatureRoutes} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectUnreadTotal} from 'src/redux/live/chatSelectors';
 
-import {ChatsScreen} from './ChatsScreen';
 import {ConversationScreen} from './ConversationScreen';
-import {NewChatScreen} from './NewChatScreen';
+import {AddMembersScreen} from './groups/AddMembersScreen';
+import {ChatInfoScreen} from './groups/ChatInfoScreen';
+import {NewGroupScreen} from './groups/NewGroupScreen';
+import {ChatsScreen} from './list/ChatsScreen';
+import {NewChatScreen} from './list/NewChatScreen';
+import {ChatSearchScreen} from './search/ChatSearchScreen';
 
 declare module 'src/navigation/types' {
   interface ScreenParams {
     NewChat: undefined;
+    NewGroup: undefined;
     Conversation: {conversationId: string; messageId?: string};
     ChatInfo: {conversationId: string};
+    ChatSearch: {conversationId: string};
+    AddMembers: {conversationId: string};
   }
 }
 
@@ -26,10 +33,14 @@ export const chatsRoutes: FeatureRoutes = {
   },
   screens: {
     NewChat: {path: 'chats/new', title: 'New chat', component: NewChatScreen},
+    NewGroup: {path: 'chats/new-group', title: 'New group', component: NewGroupScreen},
     Conversation: {
       path: 'chats/:conversationId',
       title: 'Chat',
       component: ConversationScreen,
     },
+    ChatInfo: {path: 'chats/:conversationId/info', title: 'Chat info', component: ChatInfoScreen},
+    ChatSearch: {path: 'chats/:conversationId/search', title: 'Search this chat', component: ChatSearchScreen},
+    AddMembers: {path: 'chats/:conversationId/add', title: 'Add people', component: AddMembersScreen},
   },
 };

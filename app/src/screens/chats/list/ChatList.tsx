@@ -1,38 +1,44 @@
-import {FlashList} from '@shopify/flash-list';
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FloatingButton} from 'src/components/buttons/FloatingButton';
 import {ListState} from 'src/components/lists/ListState';
 import {useSyncState} from 'src/hooks/chat/useSyncState';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {useAppSelector} from 'src/redux/hooks';
-import {selectChats} from 'src/redux/live/chatSelectors';
+import {type ChatSummary, selectChats} from 'src/redux/live/chatSelectors';
 import {sizes} from 'src/theme';
 
-import {ChatRow} from './components/ChatRow';
+import {ChatRow} from './ChatRow';
 
-export function ChatsScreen() {
+export function ChatList() {
   const navigation = useAppNavigation();
   const chats = useAppSelector(selectChats);
   const syncState = useSyncState();
+  const list = useRef<FlashListRef<ChatSummary>>(null);
+  useScrollToTop(list);
   const startChat = () => navigation.navigate('NewChat');
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.list}>
       {chats.length === 0 ? (
         <ListState
           {...syncState}
           empty={{
             icon: 'chat-outline',
             title: 'No chats yet',
-            message: 'Write to a colleague, and the chat will appear here.',
+            message: 'Write to a colleague or start a group, and it will appear here.',
             action: {label: 'Start a chat', onPress: startChat},
           }}
         />
       ) : (
         <FlashList
+          ref={list}
           data={chats}
           keyExtractor={chat => chat.conversation.id}
           renderItem={({item}) => <ChatRow {...item} />}
+          keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.rows}
         />
@@ -43,6 +49,6 @@ export function ChatsScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1},
+  list: {flex: 1},
   rows: {paddingBottom: sizes.floatingClearance},
 });

@@ -1,0 +1,44 @@
+import {StyleSheet} from 'react-native';
+import {ListRow} from 'src/components/lists/ListRow';
+import {SwitchRow} from 'src/components/lists/SwitchRow';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
+import {setMuted} from 'src/redux/chatRequests';
+import {useAppDispatch} from 'src/redux/hooks';
+import type {ConversationDetails} from 'src/redux/live/thread';
+import {spacing} from 'src/theme';
+
+import {NeedsConnection} from './NeedsConnection';
+import {useChatChange} from './useChatChange';
+
+type Props = {chat: ConversationDetails};
+
+/** What every chat offers, direct or group. */
+export function ChatOptions({chat: {id, type, muted}}: Props) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const {send, isSending, isBlocked} = useChatChange();
+
+  return (
+    <>
+      <NeedsConnection to="change this chat" style={styles.notice} />
+      <ListRow
+        icon="magnify"
+        title="Search this chat"
+        chevron
+        onPress={() => navigation.navigate('ChatSearch', {conversationId: id})}
+      />
+      <SwitchRow
+        icon="bell-off-outline"
+        title="Mute"
+        subtitle={type === 'group' ? 'Only @mentions will alert you' : 'Messages arrive without an alert'}
+        value={muted}
+        disabled={isBlocked && !isSending}
+        onChange={wanted => void send(() => dispatch(setMuted(id, wanted)))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {marginHorizontal: spacing.gutter, marginBottom: spacing.sm},
+});

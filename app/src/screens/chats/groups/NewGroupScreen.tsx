@@ -1,0 +1,73 @@
+import {LIMITS} from '@staffroom/protocol';
+import {useState} from 'react';
+import {Button} from 'src/components/buttons/Button';
+import {ListState} from 'src/components/lists/ListState';
+import {useSheet} from 'src/contexts/SheetContext';
+import {useSyncState} from 'src/hooks/chat/useSyncState';
+import {useColleagues} from 'src/hooks/people/useColleagues';
+import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
+import {useLeaveGuard} from 'src/hooks/ui/useLeaveGuard';
+import {showConversation} from 'src/navigation/showConversation';
+import type {ScreenProps} from 'src/navigation/types';
+import {createGroup} from 'src/redux/chatRequests';
+import {useAppDispatch} from 'src/redux/hooks';
+
+import {GroupNameForm} from './GroupNameForm';
+import {MemberChooser} from './MemberChooser';
+import {useChoice} from './useChoice';
+
+/** With one colleague, it would be their direct chat. */
+const FEWEST_COLLEAGUES = 2;
+
+export function NewGroupScreen({navigation}: ScreenProps<'NewGroup'>) {
+  const dispatch = useAppDispatch();
+  const sheet = useSheet();
+  const syncState = useSyncState();
+  const withKey = useIdempotencyKey();
+  const colleagues = useColleagues();
+  const [chosenIds, choose] = useChoice(colleagues);
+  const [draft, setDraft] = useState('');
+  const markSaved = useLeaveGuard(chosenIds.length > 0 || draft !== '');
+  const isTooFew = chosenIds.length < FEWEST_COLLEAGUES;
+
+  async function create(name: string) {
+    const group = {name, memberIds: [...chosenIds].sort()};
+    const {id} = await withKey(group, key => dispatch(createGroup(group, key)));
+    markSaved();
+    if (navigation.isFocused()) showConversation({conversationId: id});
+  }
+
+  const askForName = () =>
+    sheet.open({
+      title: `A group of you and ${chosenIds.length} colleagues`,
+      content: <GroupNameForm verb="Create" draft={draft} onDraft={setDraft} onSave={create} />,
+    });
+
+  return (
+    <MemberChooser
+      title="New group"
+      hint={`Choose ${FEWEST_COLLEAGUES} to ${LIMITS.groupColleagues} colleagues`}
+      people={colleagues}
+      chosenIds={chosenIds}
+      room={LIMITS.groupColleagues}
+      onChange={choose}
+      empty={
+        <ListState
+          {...syncState}
+          empty={{
+            icon: 'account-multiple-outline',
+            title: 'Nobody to add yet',
+            message: 'A group can start once a super admin has invited your colleagues.',
+          }}
+        />
+      }
+      footer={
+        <Button
+          label={isTooFew ? `Choose at least ${FEWEST_COLLEAGUES}` : 'Next'}
+          disabled={isTooFew}
+          onPress={askForName}
+        />
+      }
+    />
+  );
+}

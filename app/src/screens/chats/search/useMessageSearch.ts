@@ -1,0 +1,38 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useEffect, useMemo, useState} from 'react';
+import {failureOf} from 'src/apis/ApiError';
+import {useIsOffline} from 'src/hooks/requests/useIsOffline';
+import {searchApi} from 'src/redux/searchApi';
+
+const TYPING_PAUSE_MS = 300;
+
+/** Asks the server once the typing pauses. Until it answers, the last hits stay. */
+export function useMessageSearch(query: string, conversationId?: string) {
+  const isOffline = useIsOffline();
+  const typed = query.trim();
+  const [q, setQ] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} =
+    searchApi.useMessagesInfiniteQuery(q && !isOffline ? {q, conversationId} : skipToken);
+  // After a failure, `data` would be the answer to an earlier question.
+  const pages = isOffline || (error && !hasNextPage) ? undefined : data?.pages;
+  const hits = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  const isSearching = !isOffline && (isFetching || q !== typed);
+
+  return {
+    hits,
+    isOffline,
+    isSearching,
+    error: error && !isSearching ? failureOf(error).message : undefined,
+    retry: () => void (hasNextPage ? fetchNextPage() : refetch()),
+    loadMore() {
+      if (hasNextPage && !isFetching && !error && !isOffline) void fetchNextPage();
+    },
+  };
+}
+
+export type MessageSearch = ReturnType<typeof useMessageSearch>;

@@ -1,0 +1,69 @@
+import {type Message, type User, matchesSearch} from '@staffroom/protocol';
+import {useMemo, useState} from 'react';
+import {useMe} from 'src/hooks/account/useMe';
+import {useColleagues} from 'src/hooks/people/useColleagues';
+import {useAppSelector} from 'src/redux/hooks';
+import {type ChatSummary, selectChats} from 'src/redux/live/chatSelectors';
+import {selectPeopleById} from 'src/redux/live/peopleSlice';
+import type {ConversationDetails} from 'src/redux/live/thread';
+
+/** Of chats and of people, so that the messages below them are within reach. */
+const SHOWN_AT_FIRST = 4;
+
+export type Result = {key: string} & (
+  | {kind: 'heading'; title: string}
+  | {kind: 'more'; label: string; show: () => void}
+  | {kind: 'chat'; chat: ChatSummary}
+  | {kind: 'person'; person: User}
+  | {kind: 'message'; message: Message; conversation: ConversationDetails}
+);
+
+const section = (title: string, rows: Result[]): Result[] =>
+  rows.length > 0 ? [{kind: 'heading', key: title, title}, ...rows] : [];
+
+const wordsOf = (person?: User) => (person ? `${person.displayName} ${person.email}` : '');
+
+/** Chats and people are found on the device. Someone with a chat is listed once, as the chat. */
+function useLocalMatches(allChats: ChatSummary[], query: string) {
+  const me = useMe();
+  const peopleById = useAppSelector(selectPeopleById);
+  const colleagues = useColleagues();
+  return useMemo(() => {
+    const partnerOf = ({type, memberIds}: ConversationDetails) =>
+      type === 'direct' ? peopleById[memberIds.find(id => id !== me.id) ?? ''] : undefined;
+    const chats = allChats.filter(({conversation}) =>
+      matchesSearch(conversation.name ?? wordsOf(partnerOf(conversation)), query),
+    );
+    const listed = new Set(chats.map(chat => partnerOf(chat.conversation)));
+    const people = colleagues.filter(person => !listed.has(person) && matchesSearch(wordsOf(person), query));
+    return {chats, people};
+  }, [allChats, colleagues, peopleById, me.id, query]);
+}
+
+export function useResults(query: string, hits: Message[]) {
+  const allChats = useAppSelector(selectChats);
+  const {chats, people} = useLocalMatches(allChats, query);
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const conversations = new Map(allChats.map(({conversation}) => [conversation.id, conversation]));
+
+  function folded(title: string, rows: Result[]) {
+    const key = `${title} ${query}`;
+    if (rows.length <= SHOWN_AT_FIRST + 1 || unfolded.includes(key)) return section(title, rows);
+    return section(title, [
+      ...rows.slice(0, SHOWN_AT_FIRST),
+      {kind: 'more', key, label: `Show all ${rows.length} ${title.toLowerCase()}`, show: () => setUnfolded([...unfolded, key])},
+    ]);
+  }
+
+  return [
+    ...folded('Chats', chats.map(chat => ({kind: 'chat', key: chat.conversation.id, chat}))),
+    ...folded('People', people.map(person => ({kind: 'person', key: person.id, person}))),
+    ...section(
+      'Messages',
+      hits.flatMap(message => {
+        const conversation = conversations.get(message.conversationId);
+        return conversation ? {kind: 'message', key: message.id, message, conversation} : [];
+      }),
+    ),
+  ];
+}
