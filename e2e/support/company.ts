@@ -11,7 +11,7 @@ type Api = <Reply>(
   body?: unknown,
 ) => Promise<Reply>;
 
-export type Person = User & {api: Api};
+export type Person = User & {api: Api; accessToken: string};
 
 const apiOf =
   (server: Server, accessToken?: string): Api =>
@@ -35,7 +35,8 @@ async function signInOverRest(server: Server, email: string): Promise<Person> {
     api('POST', '/auth/code', {email}),
   );
   const session = await api<Session>('POST', '/auth/verify', {email, code});
-  return {...session.user, api: apiOf(server, session.accessToken)};
+  const {user, accessToken} = session;
+  return {...user, accessToken, api: apiOf(server, accessToken)};
 }
 
 /** The server, with its first super admin and a way to add staff. */

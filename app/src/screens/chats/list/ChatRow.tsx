@@ -1,73 +1,87 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CountBadge} from 'src/components/badges/CountBadge';
-import {Tag} from 'src/components/badges/Tag';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Avatar} from 'src/components/people/Avatar';
+import {Icon} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
 import {recencyLabel} from 'src/helpers/chatTimes';
-import {useMe} from 'src/hooks/account/useMe';
 import {useChatIdentity} from 'src/hooks/chat/useChatIdentity';
+import {useNow} from 'src/hooks/ui/useNow';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import type {ChatSummary} from 'src/redux/live/chatSelectors';
-import {colors, spacing} from 'src/theme';
+import {sizes, spacing} from 'src/theme';
 
-import {DeliveryMark} from './DeliveryMark';
+import {rowStyles} from './rowStyles';
+import {usePreview} from './usePreview';
 
-const PREVIEW_LENGTH = 160;
+const TICKS = {sent: 'check', read: 'check-all'} as const;
+const OUTBOX_MARKS = {
+  failed: {label: 'Not sent', icon: 'alert-circle', ink: 'dangerText'},
+  unsent: {label: 'Unsent', icon: 'clock-outline', ink: 'warningText'},
+} as const;
 
-export const ChatRow = memo(function Row({
-  conversation,
-  latest,
-  activeAt,
-  unreadCount,
-  hasFailed,
-}: ChatSummary) {
+export const ChatRow = memo(function Row(chat: ChatSummary) {
+  const {conversation, activeAt, unreadCount, isMentioned} = chat;
   const navigation = useAppNavigation();
-  const me = useMe();
   const {title, avatar} = useChatIdentity(conversation);
+  const {kind, lead, icon, text, tick} = usePreview(chat);
+  const time = recencyLabel(activeAt, useNow());
   const ink = unreadCount > 0 ? 'accentText' : 'textSecondary';
-  const time = recencyLabel(activeAt);
-  const preview =
-    latest?.text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ') ??
-    'No messages yet';
+  const mark = chat.hasFailed ? OUTBOX_MARKS.failed : chat.hasUnsent ? OUTBOX_MARKS.unsent : undefined;
+  const delivery = tick === 'sent' || tick === 'read' ? tick : undefined;
   const spoken = [
     title,
     unreadCount > 0 && `${unreadCount} unread`,
-    hasFailed && 'not sent',
-    latest?.status === 'pending' && 'pending',
-    preview,
+    isMentioned && 'mentions you',
+    conversation.muted && 'muted',
+    mark?.label.toLowerCase(),
+    lead ? `${lead} ${text}` : text,
+    delivery,
     time,
   ];
 
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() =>
-        navigation.navigate('Conversation', {conversationId: conversation.id})
-      }
-      style={styles.row}
-      pressedStyle={styles.pressed}>
+      onPress={() => navigation.navigate('Conversation', {conversationId: conversation.id})}
+      style={rowStyles.row}
+      pressedStyle={rowStyles.pressed}>
       <Avatar {...avatar} size="lg" />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="name" numberOfLines={1} style={styles.grow}>
+      <View style={rowStyles.lines}>
+        <View style={rowStyles.line}>
+          <Text variant="name" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color={ink}>
+          {conversation.muted && <Icon name="bell-off" size="xs" color="fieldBorder" />}
+          <Text variant="caption" color={ink} style={styles.time}>
             {time}
           </Text>
         </View>
-        <View style={styles.line}>
-          {latest?.senderId === me.id && !hasFailed && (
-            <DeliveryMark status={latest.status} color={ink} />
-          )}
-          <Text color={ink} numberOfLines={1} style={styles.grow}>
-            {preview}
+        <View style={[rowStyles.line, styles.preview]}>
+          {delivery && <Icon name={TICKS[delivery]} size="sm" color={delivery === 'read' ? 'accent' : ink} />}
+          <Text color={kind === 'typing' ? 'successText' : ink} numberOfLines={1} style={rowStyles.grow}>
+            {!!lead && (
+              <Text variant="label" color={kind === 'draft' ? 'dangerText' : ink}>
+                {lead}{' '}
+              </Text>
+            )}
+            {icon && (
+              <>
+                <Icon name={icon} size="xs" color={ink} />{' '}
+              </>
+            )}
+            {text}
           </Text>
-          {hasFailed && (
-            <Tag label="Not sent" tone="danger" icon="alert-circle" />
+          {mark && (
+            <>
+              <Icon name={mark.icon} size="xs" color={mark.ink} />
+              <Text variant="captionStrong" color={mark.ink}>
+                {mark.label}
+              </Text>
+            </>
           )}
+          {isMentioned && <Icon name="at" size="sm" color="accent" />}
           <CountBadge count={unreadCount} />
         </View>
       </View>
@@ -76,15 +90,8 @@ export const ChatRow = memo(function Row({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-  },
-  pressed: {backgroundColor: colors.fill},
-  lines: {flex: 1, gap: spacing.xxs},
-  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  grow: {flex: 1},
+  title: {flexShrink: 1},
+  time: {flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.xs},
+  // As tall as the capsule, so that a row does not move when it is read.
+  preview: {minHeight: sizes.badge},
 });
