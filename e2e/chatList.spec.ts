@@ -2,7 +2,10 @@ import {expect, test} from './support';
 import {button, send, startChat} from './support/chats';
 import {askForCode, enterCode} from './support/signIn';
 
-test('unread counts and mute agree across one person’s windows', async ({company, openWindow}) => {
+test('unread counts and mute agree across one person’s windows', async ({
+  company,
+  openWindow,
+}) => {
   const mia = await company.invite('Mia Chen');
   const omar = await company.invite('Omar Haddad');
   const {id} = await startChat(omar, [mia]);
@@ -20,7 +23,9 @@ test('unread counts and mute agree across one person’s windows', async ({compa
 
   await button(phone, /^Omar Haddad/).click();
   await expect(button(desk, /^Omar Haddad, Two/)).toBeVisible();
-  await expect(desk.getByRole('tab', {name: 'Chats', exact: true})).toBeVisible();
+  await expect(
+    desk.getByRole('tab', {name: 'Chats', exact: true}),
+  ).toBeVisible();
 
   await phone.goto(`/app/chats/${id}/info`);
   await phone.getByRole('switch', {name: 'Mute'}).click();
@@ -29,7 +34,10 @@ test('unread counts and mute agree across one person’s windows', async ({compa
   await expect(button(desk, /^Omar Haddad, Two/)).toBeVisible();
 });
 
-test('a row marks what is unsent until it has gone, and then a draft', async ({company, openWindow}) => {
+test('a row marks what is unsent until it has gone, and then a draft', async ({
+  company,
+  openWindow,
+}) => {
   const mia = await company.invite('Mia Chen');
   await startChat(mia, [await company.invite('Omar Haddad')]);
   const {page, cut, restore} = await openWindow(mia);
@@ -38,22 +46,32 @@ test('a row marks what is unsent until it has gone, and then a draft', async ({c
   cut();
   await send(page, 'In the cellar');
   await button(page, 'Back').click();
-  await expect(button(page, /^Omar Haddad, unsent, In the cellar/)).toBeVisible();
+  await expect(
+    button(page, /^Omar Haddad, unsent, In the cellar/),
+  ).toBeVisible();
   restore();
 
   await button(page, /^Omar Haddad, In the cellar, sent/).click();
-  await page.getByRole('textbox', {name: 'Message', exact: true}).fill('Back up');
+  await page
+    .getByRole('textbox', {name: 'Message', exact: true})
+    .fill('Back up');
   await button(page, 'Back').click();
   await expect(button(page, /^Omar Haddad, Draft: Back up/)).toBeVisible();
 });
 
-test('a link waits for the sign-in, but nothing waits after a sign-out', async ({company, openWindow}) => {
+test('a link waits for the sign-in, but nothing waits after a sign-out', async ({
+  company,
+  openWindow,
+}) => {
   const mia = await company.invite('Mia Chen');
   const {id} = await startChat(mia, [await company.invite('Omar Haddad')]);
   const {page, signIn} = await openWindow();
 
   await page.goto(`/app/chats/${id}/info`);
-  await enterCode(page, await company.mailedCode(mia.email, () => askForCode(page, mia.email)));
+  await enterCode(
+    page,
+    await company.mailedCode(mia.email, () => askForCode(page, mia.email)),
+  );
   await expect(page.getByRole('heading', {name: 'Chat info'})).toBeVisible();
   await expect(page).toHaveURL(`/app/chats/${id}/info`);
 

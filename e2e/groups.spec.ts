@@ -1,7 +1,10 @@
 import {expect, test} from './support';
 import {button, send, startChat} from './support/chats';
 
-test('a group is made, renamed, joined and left, live on the other side', async ({company, openWindow}) => {
+test('a group is made, renamed, joined and left, live on the other side', async ({
+  company,
+  openWindow,
+}) => {
   const {page: mia} = await openWindow(await company.invite('Mia Chen'));
   const {page: omar} = await openWindow(await company.invite('Omar Haddad'));
   await company.invite('Ana Silva');
@@ -17,9 +20,13 @@ test('a group is made, renamed, joined and left, live on the other side', async 
   await expect(mia.getByText('Group name is required')).toBeVisible();
   await mia.getByRole('textbox', {name: 'Group name'}).fill('  Late   shift ');
   await button(mia, 'Create group').click();
-  await expect(button(omar, /^Late shift, Mia created the group/)).toBeVisible();
+  await expect(
+    button(omar, /^Late shift, Mia created the group/),
+  ).toBeVisible();
   await send(mia, 'Welcome');
-  await expect(button(omar, /^Late shift, 1 unread, Mia: Welcome/)).toBeVisible();
+  await expect(
+    button(omar, /^Late shift, 1 unread, Mia: Welcome/),
+  ).toBeVisible();
 
   await mia.goto(`${mia.url()}/info`);
   await button(mia, 'Rename').click();
@@ -51,9 +58,16 @@ test('a group is made, renamed, joined and left, live on the other side', async 
   await expect(omar.getByText('2 members')).toBeVisible();
 });
 
-test('someone removed while looking at the group is told so', async ({company, openWindow}) => {
+test('someone removed while looking at the group is told so', async ({
+  company,
+  openWindow,
+}) => {
   const omar = await company.invite('Omar Haddad');
-  const {id} = await startChat(company.admin, [omar, await company.invite('Ana Silva')], 'Nights');
+  const {id} = await startChat(
+    company.admin,
+    [omar, await company.invite('Ana Silva')],
+    'Nights',
+  );
   const {page} = await openWindow(omar);
   await page.goto(`/app/chats/${id}/info`);
   await expect(page.getByText('3 members')).toBeVisible();
@@ -63,7 +77,10 @@ test('someone removed while looking at the group is told so', async ({company, o
   await expect(page.getByText('No chats yet')).toBeVisible();
 });
 
-test('a new group keeps its name while offline, and is made once when a reply is lost', async ({company, openWindow}) => {
+test('a new group keeps its name while offline, and is made once when a reply is lost', async ({
+  company,
+  openWindow,
+}) => {
   const mia = await company.invite('Mia Chen');
   await company.invite('Omar Haddad');
   await company.invite('Ana Silva');
@@ -75,11 +92,15 @@ test('a new group keeps its name while offline, and is made once when a reply is
   await page.getByRole('textbox', {name: 'Group name'}).fill('Nights');
 
   cut();
-  await expect(page.getByText('Needs connection to create the group')).toBeVisible();
+  await expect(
+    page.getByText('Needs connection to create the group'),
+  ).toBeVisible();
   await expect(button(page, 'Create group')).toBeDisabled();
   await button(page, 'Close').click();
   await button(page, 'Next').click();
-  await expect(page.getByRole('textbox', {name: 'Group name'})).toHaveValue('Nights');
+  await expect(page.getByRole('textbox', {name: 'Group name'})).toHaveValue(
+    'Nights',
+  );
   restore();
 
   await page.route('**/conversations', async route => {
@@ -91,6 +112,10 @@ test('a new group keeps its name while offline, and is made once when a reply is
   await page.unroute('**/conversations');
   await button(page, 'Create group').click();
 
-  await expect(page.getByRole('textbox', {name: 'Message', exact: true})).toBeVisible();
-  expect(await mia.api('GET', '/conversations')).toMatchObject({items: [{name: 'Nights'}]});
+  await expect(
+    page.getByRole('textbox', {name: 'Message', exact: true}),
+  ).toBeVisible();
+  expect(await mia.api('GET', '/conversations')).toMatchObject({
+    items: [{name: 'Nights'}],
+  });
 });

@@ -3,16 +3,21 @@ import type {Page} from '@playwright/test';
 import {expect, test} from './support';
 import {button, connect, startChat} from './support/chats';
 
-const searchFor = (page: Page, words: string) => page.getByRole('searchbox').fill(words);
+const searchFor = (page: Page, words: string) =>
+  page.getByRole('searchbox').fill(words);
 
-test('search finds an old message, opens the chat at it, and stores no hit', async ({company, openWindow}) => {
+test('search finds an old message, opens the chat at it, and stores no hit', async ({
+  company,
+  openWindow,
+}) => {
   const mia = await company.invite('Mia Chen');
   const omar = await company.invite('Omar Haddad');
   const {id} = await startChat(omar, [mia]);
   const line = await connect(company, omar);
   const secretId = await line.say(id, 'The café safe is 4711');
   await line.say(id, 'The café key is under the till');
-  for (let count = 1; count <= 120; count++) await line.say(id, `Crate ${count}`);
+  for (let count = 1; count <= 120; count++)
+    await line.say(id, `Crate ${count}`);
   const {page} = await openWindow(mia);
 
   await searchFor(page, 'CAFE');
@@ -20,20 +25,28 @@ test('search finds an old message, opens the chat at it, and stores no hit', asy
   await line.erase(secretId);
   await expect(button(page, /safe is 4711/)).toBeHidden();
   await page.reload();
-  expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain('café');
+  expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain(
+    'café',
+  );
 
   await searchFor(page, 'till cafe');
   await button(page, /under the till/).click();
-  await expect(page.getByRole('article').filter({hasText: 'under the till'})).toBeInViewport();
+  await expect(
+    page.getByRole('article').filter({hasText: 'under the till'}),
+  ).toBeInViewport();
   line.close();
 });
 
-test('search within a chat keeps to it, and pages', async ({company, openWindow}) => {
+test('search within a chat keeps to it, and pages', async ({
+  company,
+  openWindow,
+}) => {
   const mia = await company.invite('Mia Chen');
   const {id} = await startChat(mia, [await company.invite('Omar Haddad')]);
   const other = await startChat(mia, [company.admin]);
   const line = await connect(company, mia);
-  for (let count = 1; count <= 40; count++) await line.say(id, `Crate ${count}.`);
+  for (let count = 1; count <= 40; count++)
+    await line.say(id, `Crate ${count}.`);
   await line.say(other.id, 'Crate elsewhere');
   line.close();
   const {page} = await openWindow(mia);
@@ -49,10 +62,15 @@ test('search within a chat keeps to it, and pages', async ({company, openWindow}
     await expect(oldest).toBeVisible({timeout: 500});
   }).toPass();
   await oldest.click();
-  await expect(page.getByRole('article').filter({hasText: 'Crate 1.'})).toBeInViewport();
+  await expect(
+    page.getByRole('article').filter({hasText: 'Crate 1.'}),
+  ).toBeInViewport();
 });
 
-test('offline, chats and people are found, and messages say why not', async ({company, openWindow}) => {
+test('offline, chats and people are found, and messages say why not', async ({
+  company,
+  openWindow,
+}) => {
   const mia = await company.invite('Mia Chen');
   const jose = await company.invite('José Ruiz', {email: 'ruiz@example.com'});
   await startChat(mia, [jose, company.admin], 'Jose’s crew');
@@ -61,12 +79,18 @@ test('offline, chats and people are found, and messages say why not', async ({co
 
   cut();
   await searchFor(page, ' JOSE');
-  await expect(page.getByText('Needs connection to search messages')).toBeVisible();
+  await expect(
+    page.getByText('Needs connection to search messages'),
+  ).toBeVisible();
   await expect(button(page, /^Jose’s crew/)).toBeVisible();
   await button(page, /^José Ruiz/).click();
-  await expect(page.getByText('Needs connection to start a new chat')).toBeVisible();
+  await expect(
+    page.getByText('Needs connection to start a new chat'),
+  ).toBeVisible();
 
   restore();
   await button(page, /^José Ruiz/).click();
-  await expect(page.getByRole('textbox', {name: 'Message', exact: true})).toBeVisible();
+  await expect(
+    page.getByRole('textbox', {name: 'Message', exact: true}),
+  ).toBeVisible();
 });

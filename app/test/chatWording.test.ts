@@ -9,7 +9,9 @@ const added = (senderId: string, ...userIds: string[]) =>
 test('a line names a few people, counts the rest, and never hides the viewer', () => {
   expect(added('me', 'Ana')).toBe('You added Ana');
   expect(added('me', 'Ana', 'Ben', 'Cy')).toBe('You added Ana, Ben and Cy');
-  expect(added('Ana', 'Ben', 'Cy', 'Di', 'me')).toBe('Ana added you, Ben and 2 others');
+  expect(added('Ana', 'Ben', 'Cy', 'Di', 'me')).toBe(
+    'Ana added you, Ben and 2 others',
+  );
 });
 
 test('a short name is the first word, cut between characters', () => {
@@ -27,6 +29,8 @@ test.each([
   [`${'word '.repeat(40)}needle`, 'needle', '…word word word word [needle]'],
 ])('%j searched for %j is marked', (text, query, marked) => {
   expect(
-    markMatches(text, query).map(run => (run.isMatch ? `[${run.text}]` : run.text)).join(''),
+    markMatches(text, query)
+      .map(run => (run.isMatch ? `[${run.text}]` : run.text))
+      .join(''),
   ).toBe(marked);
 });

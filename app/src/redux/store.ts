@@ -17,7 +17,11 @@ export const createStore = () =>
           ignoreState: true,
           ignoredActions: [PERSIST, REGISTER],
         },
-      }).concat(api.middleware, searchApi.middleware, sessionListener.middleware),
+      }).concat(
+        api.middleware,
+        searchApi.middleware,
+        sessionListener.middleware,
+      ),
   });
 
 export type AppStore = ReturnType<typeof createStore>;

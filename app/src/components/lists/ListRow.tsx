@@ -71,14 +71,24 @@ export function ListRow({
       {chevron && <Icon name="chevron-right" color="fieldBorder" />}
     </>
   );
-  if (!onPress) return <View style={[styles.row, filled && styles.filled, style]}>{content}</View>;
+  if (!onPress)
+    return (
+      <View style={[styles.row, filled && styles.filled, style]}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       role={role}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.row, filled && styles.filled, disabled && styles.disabled, style]}
+      style={[
+        styles.row,
+        filled && styles.filled,
+        disabled && styles.disabled,
+        style,
+      ]}
       pressedStyle={filled ? undefined : styles.pressed}>
       {content}
     </Touchable>

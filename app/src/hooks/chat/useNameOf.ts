@@ -9,7 +9,8 @@ export function useNameOf() {
   const {id} = useMe();
   const people = useAppSelector(selectPeopleById);
   return useCallback(
-    (userId: string) => (userId === id ? YOU : (people[userId]?.displayName ?? 'Someone')),
+    (userId: string) =>
+      userId === id ? YOU : (people[userId]?.displayName ?? 'Someone'),
     [id, people],
   );
 }

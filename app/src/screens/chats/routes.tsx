@@ -33,14 +33,30 @@ export const chatsRoutes: FeatureRoutes = {
   },
   screens: {
     NewChat: {path: 'chats/new', title: 'New chat', component: NewChatScreen},
-    NewGroup: {path: 'chats/new-group', title: 'New group', component: NewGroupScreen},
+    NewGroup: {
+      path: 'chats/new-group',
+      title: 'New group',
+      component: NewGroupScreen,
+    },
     Conversation: {
       path: 'chats/:conversationId',
       title: 'Chat',
       component: ConversationScreen,
     },
-    ChatInfo: {path: 'chats/:conversationId/info', title: 'Chat info', component: ChatInfoScreen},
-    ChatSearch: {path: 'chats/:conversationId/search', title: 'Search this chat', component: ChatSearchScreen},
-    AddMembers: {path: 'chats/:conversationId/add', title: 'Add people', component: AddMembersScreen},
+    ChatInfo: {
+      path: 'chats/:conversationId/info',
+      title: 'Chat info',
+      component: ChatInfoScreen,
+    },
+    ChatSearch: {
+      path: 'chats/:conversationId/search',
+      title: 'Search this chat',
+      component: ChatSearchScreen,
+    },
+    AddMembers: {
+      path: 'chats/:conversationId/add',
+      title: 'Add people',
+      component: AddMembersScreen,
+    },
   },
 };

@@ -18,7 +18,9 @@ import {useChoice} from './useChoice';
 
 export function AddMembersScreen({route}: ScreenProps<'AddMembers'>) {
   return (
-    <WithConversation {...route.params}>{group => <AddMembers {...group} />}</WithConversation>
+    <WithConversation {...route.params}>
+      {group => <AddMembers {...group} />}
+    </WithConversation>
   );
 }
 

@@ -17,9 +17,15 @@ export function ChatInfoScreen({navigation, route}: ScreenProps<'ChatInfo'>) {
         <Screen>
           <ScreenHeader
             title={chat.type === 'group' ? 'Group info' : 'Chat info'}
-            onBack={() => navigation.popTo('Conversation', route.params, {merge: true})}
+            onBack={() =>
+              navigation.popTo('Conversation', route.params, {merge: true})
+            }
           />
-          {chat.type === 'group' ? <GroupInfo group={chat} /> : <DirectInfo chat={chat} />}
+          {chat.type === 'group' ? (
+            <GroupInfo group={chat} />
+          ) : (
+            <DirectInfo chat={chat} />
+          )}
         </Screen>
       )}
     </WithConversation>

@@ -30,7 +30,11 @@ export function ChatOptions({chat: {id, type, muted}}: Props) {
       <SwitchRow
         icon="bell-off-outline"
         title="Mute"
-        subtitle={type === 'group' ? 'Only @mentions will alert you' : 'Messages arrive without an alert'}
+        subtitle={
+          type === 'group'
+            ? 'Only @mentions will alert you'
+            : 'Messages arrive without an alert'
+        }
         value={muted}
         disabled={isBlocked && !isSending}
         onChange={wanted => void send(() => dispatch(setMuted(id, wanted)))}

@@ -27,7 +27,9 @@ export function GroupHeader({group, amAdmin}: Props) {
         <Text variant="title" centered style={styles.name}>
           {title}
         </Text>
-        <Text color="textSecondary">{count === 1 ? '1 member' : `${count} members`}</Text>
+        <Text color="textSecondary">
+          {count === 1 ? '1 member' : `${count} members`}
+        </Text>
       </View>
       <ChatOptions chat={group} />
       {amAdmin && (
@@ -36,13 +38,28 @@ export function GroupHeader({group, amAdmin}: Props) {
           <ListRow
             icon="account-plus-outline"
             title="Add people"
-            subtitle={isFull ? 'The group is full. Remove someone first' : undefined}
+            subtitle={
+              isFull ? 'The group is full. Remove someone first' : undefined
+            }
             chevron={!isFull}
-            onPress={isFull ? undefined : () => navigation.navigate('AddMembers', {conversationId: group.id})}
+            onPress={
+              isFull
+                ? undefined
+                : () =>
+                    navigation.navigate('AddMembers', {
+                      conversationId: group.id,
+                    })
+            }
           />
         </>
       )}
-      <ListRow icon="exit-to-app" title="Leave group" danger disabled={isBlocked} onPress={leave} />
+      <ListRow
+        icon="exit-to-app"
+        title="Leave group"
+        danger
+        disabled={isBlocked}
+        onPress={leave}
+      />
       <Text role="heading" variant="heading" style={styles.members}>
         Members
       </Text>
@@ -51,7 +68,13 @@ export function GroupHeader({group, amAdmin}: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: {alignItems: 'center', gap: spacing.xxs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm, marginBottom: spacing.sm},
+  summary: {
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    marginBottom: spacing.sm,
+  },
   name: {alignSelf: 'stretch', marginTop: spacing.sm},
   members: {padding: spacing.gutter, paddingBottom: spacing.md},
 });

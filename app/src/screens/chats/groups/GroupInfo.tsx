@@ -28,11 +28,15 @@ export function GroupInfo({group}: Props) {
   const {openChatWith} = useDirectChat();
 
   const members = useMemo(() => {
-    const admins = new Map(group.members.map(member => [member.userId, member.isAdmin]));
+    const admins = new Map(
+      group.members.map(member => [member.userId, member.isAdmin]),
+    );
     return people
       .flatMap((person): GroupMember[] => {
         const isAdmin = admins.get(person.id);
-        return isAdmin === undefined ? [] : [{person, isAdmin, isMe: person.id === me.id}];
+        return isAdmin === undefined
+          ? []
+          : [{person, isAdmin, isMe: person.id === me.id}];
       })
       .sort((a, b) => rankOf(a) - rankOf(b));
   }, [group.members, people, me.id]);
@@ -51,14 +55,18 @@ export function GroupInfo({group}: Props) {
         />
       ),
     });
-  const hasActions = ({isMe, person}: GroupMember) => amAdmin || (!isMe && person.active);
+  const hasActions = ({isMe, person}: GroupMember) =>
+    amAdmin || (!isMe && person.active);
 
   return (
     <FlashList
       data={members}
       keyExtractor={member => member.person.id}
       renderItem={({item}) => (
-        <MemberRow {...item} onPress={hasActions(item) ? () => showActions(item) : undefined} />
+        <MemberRow
+          {...item}
+          onPress={hasActions(item) ? () => showActions(item) : undefined}
+        />
       )}
       ListHeaderComponent={<GroupHeader group={group} amAdmin={amAdmin} />}
       maintainVisibleContentPosition={{disabled: true}}

@@ -45,7 +45,12 @@ export function GroupNameForm({draft, onDraft, verb, onSave}: Props) {
       {!isOffline && !!errors.root?.message && (
         <Banner inset tone="danger" message={errors.root.message} />
       )}
-      <Button label={`${verb} group`} loading={isSubmitting} disabled={isOffline} onPress={submit} />
+      <Button
+        label={`${verb} group`}
+        loading={isSubmitting}
+        disabled={isOffline}
+        onPress={submit}
+      />
     </>
   );
 }

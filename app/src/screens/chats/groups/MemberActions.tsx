@@ -10,9 +10,20 @@ import type {GroupMember} from './MemberRow';
 import {NeedsConnection} from './NeedsConnection';
 import {useChatChange} from './useChatChange';
 
-type Props = GroupMember & {groupId: string; canManage: boolean; onMessage: () => void};
+type Props = GroupMember & {
+  groupId: string;
+  canManage: boolean;
+  onMessage: () => void;
+};
 
-export function MemberActions({person, isAdmin, isMe, groupId, canManage, onMessage}: Props) {
+export function MemberActions({
+  person,
+  isAdmin,
+  isMe,
+  groupId,
+  canManage,
+  onMessage,
+}: Props) {
   const dispatch = useAppDispatch();
   const sheet = useSheet();
   const dialog = useDialog();
@@ -27,7 +38,8 @@ export function MemberActions({person, isAdmin, isMe, groupId, canManage, onMess
   async function remove() {
     const agreed = await dialog.confirm({
       title: `Remove ${person.displayName}?`,
-      message: 'They will lose the group and its history. What they wrote stays.',
+      message:
+        'They will lose the group and its history. What they wrote stays.',
       confirmLabel: 'Remove',
       danger: true,
     });
@@ -37,15 +49,23 @@ export function MemberActions({person, isAdmin, isMe, groupId, canManage, onMess
   return (
     <View>
       {!isMe && person.active && (
-        <ListRow icon="chat-outline" title="Send a message" onPress={closing(onMessage)} />
+        <ListRow
+          icon="chat-outline"
+          title="Send a message"
+          onPress={closing(onMessage)}
+        />
       )}
-      {canManage && <NeedsConnection to="change members" style={styles.notice} />}
+      {canManage && (
+        <NeedsConnection to="change members" style={styles.notice} />
+      )}
       {canManage && (isAdmin || person.active) && (
         <ListRow
           icon={isAdmin ? 'shield-off-outline' : 'shield-outline'}
           title={isAdmin ? dismissal : 'Make admin'}
           disabled={isBlocked}
-          onPress={closing(() => send(() => dispatch(setAdmin(groupId, person.id, !isAdmin))))}
+          onPress={closing(() =>
+            send(() => dispatch(setAdmin(groupId, person.id, !isAdmin))),
+          )}
         />
       )}
       {canManage && !isMe && (

@@ -24,27 +24,52 @@ type Props = {
   footer: ReactNode;
 };
 
-export function MemberChooser({title, hint, people, chosenIds, room, onChange, empty, footer}: Props) {
+export function MemberChooser({
+  title,
+  hint,
+  people,
+  chosenIds,
+  room,
+  onChange,
+  empty,
+  footer,
+}: Props) {
   const navigation = useAppNavigation();
   const toast = useToast();
   const strip = useRef<ScrollView>(null);
-  const chosen = chosenIds.flatMap(id => people.find(person => person.id === id) ?? []);
+  const chosen = chosenIds.flatMap(
+    id => people.find(person => person.id === id) ?? [],
+  );
 
   function toggle({id}: User) {
     if (chosenIds.includes(id)) onChange(chosenIds.filter(one => one !== id));
     else if (chosenIds.length < room) onChange([...chosenIds, id]);
-    else toast.error(`A group can have at most ${LIMITS.groupColleagues + 1} people.`);
+    else
+      toast.error(
+        `A group can have at most ${LIMITS.groupColleagues + 1} people.`,
+      );
   }
 
   return (
     <Screen>
       <ScreenHeader
         title={title}
-        subtitle={chosen.length > 0 ? `${chosen.length} of ${room} chosen` : hint}
+        subtitle={
+          chosen.length > 0 ? `${chosen.length} of ${room} chosen` : hint
+        }
         onBack={() => navigation.goBack()}
       />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
-        <PeoplePicker multiple people={people} selectedIds={chosenIds} onPick={toggle} empty={empty} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.body}>
+        <PeoplePicker
+          multiple
+          people={people}
+          selectedIds={chosenIds}
+          onPick={toggle}
+          empty={empty}
+        />
         {/* Below the list, so that no row moves under the thumb when it appears. */}
         {chosen.length > 0 && (
           <ScrollView
@@ -57,7 +82,12 @@ export function MemberChooser({title, hint, people, chosenIds, room, onChange, e
             style={styles.strip}
             contentContainerStyle={styles.pills}>
             {chosen.map(person => (
-              <Pill key={person.id} label={person.displayName} trailingIcon="close" onPress={() => toggle(person)} />
+              <Pill
+                key={person.id}
+                label={person.displayName}
+                trailingIcon="close"
+                onPress={() => toggle(person)}
+              />
             ))}
           </ScrollView>
         )}
@@ -70,5 +100,9 @@ export function MemberChooser({title, hint, people, chosenIds, room, onChange, e
 const styles = StyleSheet.create({
   body: {flex: 1},
   strip: {flexGrow: 0},
-  pills: {gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm},
+  pills: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
 });

@@ -7,6 +7,8 @@ type Props = {to: string; style?: StyleProp<ViewStyle>};
 /** Says why a control is switched off while offline. */
 export function NeedsConnection({to, style}: Props) {
   return (
-    useIsOffline() && <Banner inset message={`Needs connection to ${to}.`} style={style} />
+    useIsOffline() && (
+      <Banner inset message={`Needs connection to ${to}.`} style={style} />
+    )
   );
 }

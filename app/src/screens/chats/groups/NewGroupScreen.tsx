@@ -40,7 +40,14 @@ export function NewGroupScreen({navigation}: ScreenProps<'NewGroup'>) {
   const askForName = () =>
     sheet.open({
       title: `A group of you and ${chosenIds.length} colleagues`,
-      content: <GroupNameForm verb="Create" draft={draft} onDraft={setDraft} onSave={create} />,
+      content: (
+        <GroupNameForm
+          verb="Create"
+          draft={draft}
+          onDraft={setDraft}
+          onSave={create}
+        />
+      ),
     });
 
   return (
@@ -57,7 +64,8 @@ export function NewGroupScreen({navigation}: ScreenProps<'NewGroup'>) {
           empty={{
             icon: 'account-multiple-outline',
             title: 'Nobody to add yet',
-            message: 'A group can start once a super admin has invited your colleagues.',
+            message:
+              'A group can start once a super admin has invited your colleagues.',
           }}
         />
       }

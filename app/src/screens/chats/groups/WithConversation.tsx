@@ -17,8 +17,10 @@ type Props = {
 export function WithConversation({conversationId, children}: Props) {
   const navigation = useAppNavigation();
   const syncState = useSyncState();
-  const conversation = useAppSelector(state => selectConversation(state, conversationId));
-  if (conversation) return children(conversation);
+  const conversation = useAppSelector(state =>
+    selectConversation(state, conversationId),
+  );
+  if (conversation && !conversation.isRemoved) return children(conversation);
 
   const toChats = () => navigation.popTo('Tabs', {screen: 'Chats'});
   return (

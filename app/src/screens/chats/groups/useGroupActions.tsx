@@ -40,7 +40,8 @@ export function useGroupActions(id: string, name: string) {
   async function leave() {
     const agreed = await dialog.confirm({
       title: `Leave “${name}”?`,
-      message: 'Its messages will go from your devices. Only one of its admins can add you again.',
+      message:
+        'Its messages will go from your devices. Only one of its admins can add you again.',
       confirmLabel: 'Leave',
       danger: true,
     });

@@ -28,7 +28,8 @@ export function ChatList() {
           empty={{
             icon: 'chat-outline',
             title: 'No chats yet',
-            message: 'Write to a colleague or start a group, and it will appear here.',
+            message:
+              'Write to a colleague or start a group, and it will appear here.',
             action: {label: 'Start a chat', onPress: startChat},
           }}
         />

@@ -28,7 +28,11 @@ export const ChatRow = memo(function Row(chat: ChatSummary) {
   const {kind, lead, icon, text, tick} = usePreview(chat);
   const time = recencyLabel(activeAt, useNow());
   const ink = unreadCount > 0 ? 'accentText' : 'textSecondary';
-  const mark = chat.hasFailed ? OUTBOX_MARKS.failed : chat.hasUnsent ? OUTBOX_MARKS.unsent : undefined;
+  const mark = chat.hasFailed
+    ? OUTBOX_MARKS.failed
+    : chat.hasUnsent
+      ? OUTBOX_MARKS.unsent
+      : undefined;
   const delivery = tick === 'sent' || tick === 'read' ? tick : undefined;
   const spoken = [
     title,
@@ -44,7 +48,9 @@ export const ChatRow = memo(function Row(chat: ChatSummary) {
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Conversation', {conversationId: conversation.id})}
+      onPress={() =>
+        navigation.navigate('Conversation', {conversationId: conversation.id})
+      }
       style={rowStyles.row}
       pressedStyle={rowStyles.pressed}>
       <Avatar {...avatar} size="lg" />
@@ -53,16 +59,29 @@ export const ChatRow = memo(function Row(chat: ChatSummary) {
           <Text variant="name" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          {conversation.muted && <Icon name="bell-off" size="xs" color="fieldBorder" />}
+          {conversation.muted && (
+            <Icon name="bell-off" size="xs" color="fieldBorder" />
+          )}
           <Text variant="caption" color={ink} style={styles.time}>
             {time}
           </Text>
         </View>
         <View style={[rowStyles.line, styles.preview]}>
-          {delivery && <Icon name={TICKS[delivery]} size="sm" color={delivery === 'read' ? 'accent' : ink} />}
-          <Text color={kind === 'typing' ? 'successText' : ink} numberOfLines={1} style={rowStyles.grow}>
+          {delivery && (
+            <Icon
+              name={TICKS[delivery]}
+              size="sm"
+              color={delivery === 'read' ? 'accent' : ink}
+            />
+          )}
+          <Text
+            color={kind === 'typing' ? 'successText' : ink}
+            numberOfLines={1}
+            style={rowStyles.grow}>
             {!!lead && (
-              <Text variant="label" color={kind === 'draft' ? 'dangerText' : ink}>
+              <Text
+                variant="label"
+                color={kind === 'draft' ? 'dangerText' : ink}>
                 {lead}{' '}
               </Text>
             )}

@@ -11,14 +11,21 @@ import {ChatList} from './ChatList';
 export function ChatsScreen() {
   const [query, setQuery] = useState('');
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      style={styles.screen}>
       <SearchField
         label="Search chats and people"
         value={query}
         onChangeText={setQuery}
         style={styles.search}
       />
-      {searchWords(query).length > 0 ? <AllResults query={query} /> : <ChatList />}
+      {searchWords(query).length > 0 ? (
+        <AllResults query={query} />
+      ) : (
+        <ChatList />
+      )}
     </KeyboardAvoidingView>
   );
 }

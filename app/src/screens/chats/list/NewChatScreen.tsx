@@ -25,7 +25,10 @@ export function NewChatScreen({navigation}: ScreenProps<'NewChat'>) {
         onBack={() => navigation.goBack()}
         right={isOpening && <Spinner small />}
       />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.body}>
         <PeoplePicker
           people={colleagues}
           onPick={colleague => void openChatWith(colleague.id)}
@@ -45,7 +48,8 @@ export function NewChatScreen({navigation}: ScreenProps<'NewChat'>) {
               empty={{
                 icon: 'account-multiple-outline',
                 title: 'Nobody to write to yet',
-                message: 'Colleagues appear here once a super admin invites them.',
+                message:
+                  'Colleagues appear here once a super admin invites them.',
               }}
             />
           }

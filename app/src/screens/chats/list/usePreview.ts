@@ -19,28 +19,53 @@ interface Preview {
   tick?: Tick;
 }
 
-const oneLine = (text: string) => text.trim().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
+const oneLine = (text: string) =>
+  text.trim().slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
 
 /** A row's second line: who is typing, or else the draft, or else the latest message. */
-export function usePreview({conversation: {id, type}, latest, draft, unreadCount}: ChatSummary): Preview {
+export function usePreview({
+  conversation: {id, type},
+  latest,
+  draft,
+  unreadCount,
+}: ChatSummary): Preview {
   const me = useMe();
   const fullNameOf = useNameOf();
   const nameOf = (userId: string) => shortName(fullNameOf(userId));
-  const [typist, ...otherTypists] = useAppSelector(state => selectTypingIds(state, id));
+  const [typist, ...otherTypists] = useAppSelector(state =>
+    selectTypingIds(state, id),
+  );
   const isOwn = latest?.senderId === me.id;
-  const tick = useAppSelector(state => (isOwn ? selectTick(state, id, latest) : undefined));
+  const tick = useAppSelector(state =>
+    isOwn ? selectTick(state, id, latest) : undefined,
+  );
   const isGroup = type === 'group';
 
   if (typist) {
-    const who = otherTypists.length > 0 ? `${otherTypists.length + 1} people are` : `${nameOf(typist)} is`;
+    const who =
+      otherTypists.length > 0
+        ? `${otherTypists.length + 1} people are`
+        : `${nameOf(typist)} is`;
     return {kind: 'typing', text: isGroup ? `${who} typing…` : 'typing…'};
   }
   const drafted = oneLine(draft?.text ?? '');
-  if (drafted && unreadCount === 0) return {kind: 'draft', lead: 'Draft:', text: drafted};
+  if (drafted && unreadCount === 0)
+    return {kind: 'draft', lead: 'Draft:', text: drafted};
   if (!latest) return {kind: 'message', text: 'No messages yet'};
-  if (latest.line) return {kind: 'message', text: describeLine(latest.line, latest.senderId, nameOf)};
+  if (latest.line)
+    return {
+      kind: 'message',
+      text: describeLine(latest.line, latest.senderId, nameOf),
+    };
 
   const lead = isGroup ? `${nameOf(latest.senderId)}:` : undefined;
-  if (latest.isDeleted) return {kind: 'message', lead, icon: 'cancel', text: 'Message deleted'};
-  return {kind: 'message', lead, tick, icon: latest.photo && 'camera', text: oneLine(latest.text) || 'Photo'};
+  if (latest.isDeleted)
+    return {kind: 'message', lead, icon: 'cancel', text: 'Message deleted'};
+  return {
+    kind: 'message',
+    lead,
+    tick,
+    icon: latest.photo && 'camera',
+    text: oneLine(latest.text) || 'Photo',
+  };
 }

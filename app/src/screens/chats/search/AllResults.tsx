@@ -25,12 +25,23 @@ export function AllResults({query}: Props) {
     switch (item.kind) {
       case 'heading':
         return (
-          <Text role="heading" variant="label" color="textSecondary" style={styles.heading}>
+          <Text
+            role="heading"
+            variant="label"
+            color="textSecondary"
+            style={styles.heading}>
             {item.title}
           </Text>
         );
       case 'more':
-        return <Button variant="text" compact label={item.label} onPress={item.show} />;
+        return (
+          <Button
+            variant="text"
+            compact
+            label={item.label}
+            onPress={item.show}
+          />
+        );
       case 'chat':
         return <ChatRow {...item.chat} />;
       case 'person': {
@@ -46,7 +57,13 @@ export function AllResults({query}: Props) {
         );
       }
       case 'message':
-        return <MessageHit message={item.message} conversation={item.conversation} query={query} />;
+        return (
+          <MessageHit
+            message={item.message}
+            conversation={item.conversation}
+            query={query}
+          />
+        );
     }
   }
 
@@ -57,7 +74,9 @@ export function AllResults({query}: Props) {
       getItemType={result => result.kind}
       renderItem={renderResult}
       onEndReached={search.loadMore}
-      ListFooterComponent={<SearchStatus search={search} hasResults={results.length > 0} />}
+      ListFooterComponent={
+        <SearchStatus search={search} hasResults={results.length > 0} />
+      }
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
     />
@@ -65,5 +84,9 @@ export function AllResults({query}: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: {paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.xs},
+  heading: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });

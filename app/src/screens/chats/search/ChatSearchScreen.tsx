@@ -21,7 +21,11 @@ import {useMessageSearch} from './useMessageSearch';
 type Props = {chat: ConversationDetails};
 
 export function ChatSearchScreen({route}: ScreenProps<'ChatSearch'>) {
-  return <WithConversation {...route.params}>{chat => <ChatSearch chat={chat} />}</WithConversation>;
+  return (
+    <WithConversation {...route.params}>
+      {chat => <ChatSearch chat={chat} />}
+    </WithConversation>
+  );
 }
 
 function ChatSearch({chat}: Props) {
@@ -30,13 +34,30 @@ function ChatSearch({chat}: Props) {
   const [query, setQuery] = useState('');
   return (
     <Screen>
-      <ScreenHeader title="Search" subtitle={title} onBack={() => navigation.goBack()} />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.body}>
-        <SearchField label="Search this chat" value={query} onChangeText={setQuery} autoFocus style={styles.search} />
+      <ScreenHeader
+        title="Search"
+        subtitle={title}
+        onBack={() => navigation.goBack()}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.body}>
+        <SearchField
+          label="Search this chat"
+          value={query}
+          onChangeText={setQuery}
+          autoFocus
+          style={styles.search}
+        />
         {searchWords(query).length > 0 ? (
           <Hits chat={chat} query={query} />
         ) : (
-          <EmptyState icon="magnify" title="Find a message" message="Type any of its words, in any order." />
+          <EmptyState
+            icon="magnify"
+            title="Find a message"
+            message="Type any of its words, in any order."
+          />
         )}
       </KeyboardAvoidingView>
     </Screen>
@@ -49,9 +70,13 @@ function Hits({chat, query}: Props & {query: string}) {
     <FlashList
       data={search.hits}
       keyExtractor={message => message.id}
-      renderItem={({item}) => <MessageHit bySender message={item} conversation={chat} query={query} />}
+      renderItem={({item}) => (
+        <MessageHit bySender message={item} conversation={chat} query={query} />
+      )}
       onEndReached={search.loadMore}
-      ListFooterComponent={<SearchStatus search={search} hasResults={search.hits.length > 0} />}
+      ListFooterComponent={
+        <SearchStatus search={search} hasResults={search.hits.length > 0} />
+      }
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
     />

@@ -24,17 +24,26 @@ type Props = {
   bySender?: boolean;
 };
 
-export const MessageHit = memo(function Hit({message, conversation, query, bySender}: Props) {
+export const MessageHit = memo(function Hit({
+  message,
+  conversation,
+  query,
+  bySender,
+}: Props) {
   const {id, senderId, text, sentAt} = message;
   const chat = useChatIdentity(conversation);
   const sender = usePerson(senderId);
   const senderName = useNameOf()(senderId);
   const title = bySender ? senderName : chat.title;
-  const avatar = bySender ? {id: senderId, name: sender?.displayName ?? ''} : chat.avatar;
+  const avatar = bySender
+    ? {id: senderId, name: sender?.displayName ?? ''}
+    : chat.avatar;
 
   return (
     <Touchable
-      onPress={() => showConversation({conversationId: conversation.id, messageId: id})}
+      onPress={() =>
+        showConversation({conversationId: conversation.id, messageId: id})
+      }
       style={[rowStyles.row, styles.row]}
       pressedStyle={rowStyles.pressed}>
       <Avatar {...avatar} size="lg" />
@@ -66,5 +75,8 @@ export const MessageHit = memo(function Hit({message, conversation, query, bySen
 
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.sm},
-  match: {fontWeight: typography.strong.fontWeight, backgroundColor: colors.accentTint},
+  match: {
+    fontWeight: typography.strong.fontWeight,
+    backgroundColor: colors.accentTint,
+  },
 });

@@ -12,7 +12,13 @@ type Props = {search: MessageSearch; hasResults: boolean};
 export function SearchStatus({search, hasResults}: Props) {
   const {isOffline, isSearching, error, retry} = search;
   if (isOffline) {
-    return <Banner inset message="Needs connection to search messages." style={styles.status} />;
+    return (
+      <Banner
+        inset
+        message="Needs connection to search messages."
+        style={styles.status}
+      />
+    );
   }
   if (error) {
     return (
@@ -34,7 +40,11 @@ export function SearchStatus({search, hasResults}: Props) {
   }
   return (
     !hasResults && (
-      <EmptyState icon="magnify" title="Nothing found" message="Check the spelling, or try fewer words." />
+      <EmptyState
+        icon="magnify"
+        title="Nothing found"
+        message="Check the spelling, or try fewer words."
+      />
     )
   );
 }

@@ -17,7 +17,9 @@ export function useMessageSearch(query: string, conversationId?: string) {
   }, [typed]);
 
   const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} =
-    searchApi.useMessagesInfiniteQuery(q && !isOffline ? {q, conversationId} : skipToken);
+    searchApi.useMessagesInfiniteQuery(
+      q && !isOffline ? {q, conversationId} : skipToken,
+    );
   // After a failure, `data` would be the answer to an earlier question.
   const pages = isOffline || (error && !hasNextPage) ? undefined : data?.pages;
   const hits = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
@@ -30,7 +32,8 @@ export function useMessageSearch(query: string, conversationId?: string) {
     error: error && !isSearching ? failureOf(error).message : undefined,
     retry: () => void (hasNextPage ? fetchNextPage() : refetch()),
     loadMore() {
-      if (hasNextPage && !isFetching && !error && !isOffline) void fetchNextPage();
+      if (hasNextPage && !isFetching && !error && !isOffline)
+        void fetchNextPage();
     },
   };
 }

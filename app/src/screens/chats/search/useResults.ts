@@ -21,7 +21,8 @@ export type Result = {key: string} & (
 const section = (title: string, rows: Result[]): Result[] =>
   rows.length > 0 ? [{kind: 'heading', key: title, title}, ...rows] : [];
 
-const wordsOf = (person?: User) => (person ? `${person.displayName} ${person.email}` : '');
+const wordsOf = (person?: User) =>
+  person ? `${person.displayName} ${person.email}` : '';
 
 /** Chats and people are found on the device. Someone with a chat is listed once, as the chat. */
 function useLocalMatches(allChats: ChatSummary[], query: string) {
@@ -30,12 +31,19 @@ function useLocalMatches(allChats: ChatSummary[], query: string) {
   const colleagues = useColleagues();
   return useMemo(() => {
     const partnerOf = ({type, memberIds}: ConversationDetails) =>
-      type === 'direct' ? peopleById[memberIds.find(id => id !== me.id) ?? ''] : undefined;
+      type === 'direct'
+        ? peopleById[memberIds.find(id => id !== me.id) ?? '']
+        : undefined;
     const chats = allChats.filter(({conversation}) =>
-      matchesSearch(conversation.name ?? wordsOf(partnerOf(conversation)), query),
+      matchesSearch(
+        conversation.name ?? wordsOf(partnerOf(conversation)),
+        query,
+      ),
     );
     const listed = new Set(chats.map(chat => partnerOf(chat.conversation)));
-    const people = colleagues.filter(person => !listed.has(person) && matchesSearch(wordsOf(person), query));
+    const people = colleagues.filter(
+      person => !listed.has(person) && matchesSearch(wordsOf(person), query),
+    );
     return {chats, people};
   }, [allChats, colleagues, peopleById, me.id, query]);
 }
@@ -44,25 +52,41 @@ export function useResults(query: string, hits: Message[]) {
   const allChats = useAppSelector(selectChats);
   const {chats, people} = useLocalMatches(allChats, query);
   const [unfolded, setUnfolded] = useState<string[]>([]);
-  const conversations = new Map(allChats.map(({conversation}) => [conversation.id, conversation]));
+  const conversations = new Map(
+    allChats.map(({conversation}) => [conversation.id, conversation]),
+  );
 
   function folded(title: string, rows: Result[]) {
     const key = `${title} ${query}`;
-    if (rows.length <= SHOWN_AT_FIRST + 1 || unfolded.includes(key)) return section(title, rows);
+    if (rows.length <= SHOWN_AT_FIRST + 1 || unfolded.includes(key))
+      return section(title, rows);
     return section(title, [
       ...rows.slice(0, SHOWN_AT_FIRST),
-      {kind: 'more', key, label: `Show all ${rows.length} ${title.toLowerCase()}`, show: () => setUnfolded([...unfolded, key])},
+      {
+        kind: 'more',
+        key,
+        label: `Show all ${rows.length} ${title.toLowerCase()}`,
+        show: () => setUnfolded([...unfolded, key]),
+      },
     ]);
   }
 
   return [
-    ...folded('Chats', chats.map(chat => ({kind: 'chat', key: chat.conversation.id, chat}))),
-    ...folded('People', people.map(person => ({kind: 'person', key: person.id, person}))),
+    ...folded(
+      'Chats',
+      chats.map(chat => ({kind: 'chat', key: chat.conversation.id, chat})),
+    ),
+    ...folded(
+      'People',
+      people.map(person => ({kind: 'person', key: person.id, person})),
+    ),
     ...section(
       'Messages',
       hits.flatMap(message => {
         const conversation = conversations.get(message.conversationId);
-        return conversation ? {kind: 'message', key: message.id, message, conversation} : [];
+        return conversation && !conversation.isRemoved
+          ? {kind: 'message', key: message.id, message, conversation}
+          : [];
       }),
     ),
   ];
