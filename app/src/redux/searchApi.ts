@@ -32,12 +32,12 @@ export const searchApi = createApi({
             limit: HITS_PER_PAGE,
           },
         }),
-      async onCacheEntryAdded({q}, {updateCachedData, cacheEntryRemoved}) {
+      async onCacheEntryAdded({q}, entry) {
         const stop = live().onFrame(frame => {
           if (!('message' in frame) || typeof frame.message !== 'object')
             return;
           const {message} = frame;
-          updateCachedData(({pages}) => {
+          entry.updateCachedData(({pages}) => {
             for (const {items} of pages) {
               const index = items.findIndex(
                 hit => hit.id === message.id && hit.version < message.version,
@@ -48,7 +48,7 @@ export const searchApi = createApi({
             }
           });
         });
-        await cacheEntryRemoved;
+        await entry.cacheEntryRemoved;
         stop();
       },
     }),

@@ -33,7 +33,7 @@ export function ChatOptions({chat: {id, type, muted}}: Props) {
         subtitle={
           type === 'group'
             ? 'Only @mentions will alert you'
-            : 'Messages arrive without an alert'
+            : 'Messages arrive silently'
         }
         value={muted}
         disabled={isBlocked && !isSending}

@@ -8,6 +8,7 @@ import {ScreenFooter} from 'src/components/layout/ScreenFooter';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {PeoplePicker} from 'src/components/people/PeoplePicker';
 import {useToast} from 'src/contexts/ToastContext';
+import {shortName} from 'src/helpers/chatLines';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {spacing} from 'src/theme';
 
@@ -84,7 +85,7 @@ export function MemberChooser({
             {chosen.map(person => (
               <Pill
                 key={person.id}
-                label={person.displayName}
+                label={shortName(person.displayName)}
                 trailingIcon="close"
                 onPress={() => toggle(person)}
               />

@@ -39,7 +39,7 @@ export function NewGroupScreen({navigation}: ScreenProps<'NewGroup'>) {
 
   const askForName = () =>
     sheet.open({
-      title: `A group of you and ${chosenIds.length} colleagues`,
+      title: 'Name the group',
       content: (
         <GroupNameForm
           verb="Create"

@@ -16,7 +16,7 @@ export function ChatsScreen() {
       automaticOffset
       style={styles.screen}>
       <SearchField
-        label="Search chats and people"
+        label="Search people and messages"
         value={query}
         onChangeText={setQuery}
         style={styles.search}

@@ -31,7 +31,7 @@ export function useMessageSearch(query: string, conversationId?: string) {
     isSearching,
     error: error && !isSearching ? failureOf(error).message : undefined,
     retry: () => void (hasNextPage ? fetchNextPage() : refetch()),
-    loadMore() {
+    loadMore: () => {
       if (hasNextPage && !isFetching && !error && !isOffline)
         void fetchNextPage();
     },
