@@ -30,5 +30,6 @@ export const launchOptions = (): LaunchOptions => ({
     '--disable-quic',
     '--disable-sync',
     '--no-first-run',
+    '--use-fake-device-for-media-stream',
   ],
 });

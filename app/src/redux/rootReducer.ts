@@ -5,6 +5,7 @@ import {createTransform, persistReducer} from 'redux-persist';
 import {api} from './api';
 import {authSlice} from './authSlice';
 import {liveReducers} from './live';
+import {photoDraftsSlice} from './photoDraftsSlice';
 import {searchApi} from './searchApi';
 import {repliesToStore} from './storedReplies';
 
@@ -35,5 +36,9 @@ export const rootReducer = combineReducers({
     keepOutdatedReplies,
   ),
   [searchApi.reducerPath]: searchApi.reducer,
+  photoDrafts: persistReducer(
+    {...stored, key: 'photoDrafts'},
+    photoDraftsSlice.reducer,
+  ),
   ...liveReducers,
 });

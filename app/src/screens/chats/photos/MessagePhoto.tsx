@@ -1,0 +1,54 @@
+import {StyleSheet} from 'react-native';
+import {Photo} from 'src/components/photos/Photo';
+import {clockTime, dayLabel} from 'src/helpers/chatTimes';
+import {usePerson} from 'src/hooks/people/usePerson';
+import {usePhotoViewer} from 'src/hooks/photos/usePhotoViewer';
+import {useAppSelector} from 'src/redux/hooks';
+import type {ChatEntry} from 'src/redux/live/chatSelectors';
+import {selectUploadProgress} from 'src/redux/live/outboxSlice';
+import {sizes} from 'src/theme';
+
+type Props = {
+  entry: ChatEntry;
+  /** The photo takes the touch, so the bubble's own long press is handed on to it. */
+  onLongPress?: () => void;
+};
+
+const {bubble, shortestBubble, tallestBubble} = sizes.photo;
+
+const sourceOf = ({
+  key,
+  local,
+  width,
+  height,
+}: NonNullable<ChatEntry['photo']>) => (key ? {key, width, height} : local);
+
+export function MessagePhoto({entry, onLongPress}: Props) {
+  const {text, at} = entry;
+  const photo = entry.photo && sourceOf(entry.photo);
+  const viewer = usePhotoViewer();
+  const title = usePerson(entry.senderId)?.displayName ?? 'A colleague';
+  const progress = useAppSelector(state =>
+    selectUploadProgress(state, entry.clientId),
+  );
+  if (!photo) return null;
+
+  const height = (bubble * photo.height) / photo.width;
+  const subtitle = `${dayLabel(at)}, ${clockTime(at)}`;
+  return (
+    <Photo
+      photo={photo}
+      identity={entry.key}
+      label={`Photo from ${title}`}
+      progress={progress}
+      onPress={() => viewer.open([{photo, title, subtitle, caption: text}])}
+      onLongPress={onLongPress}
+      style={[
+        styles.photo,
+        {height: Math.min(tallestBubble, Math.max(shortestBubble, height))},
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({photo: {width: bubble, maxWidth: '100%'}});

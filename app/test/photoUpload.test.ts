@@ -1,0 +1,127 @@
+import sharp from 'sharp';
+import {createApiClient} from 'src/apis/createApiClient';
+import {downloadPhoto, uploadPhoto} from 'src/apis/photos';
+import {STALL_MS} from 'src/apis/transfer';
+import {expect, onTestFinished, test, vi} from 'vitest';
+
+import {startCompany} from '../../server/test/support/company';
+import {startRelay} from './support/relay';
+
+const PHOTO = {id: 'one', width: 1600, height: 1200};
+const HOUR = 3_600_000;
+
+const jpeg = await sharp({create: {...PHOTO, channels: 3, background: 'teal'}})
+  .jpeg()
+  .toBuffer();
+
+async function signInAna() {
+  const company = await startCompany();
+  let tokens = (await company.hire('Ana')).session;
+  const route = {url: company.url};
+  const api = createApiClient({
+    serverUrl: () => route.url,
+    tokens: {
+      read: async () => tokens,
+      save: async fresh => void (tokens = fresh),
+      clear: async () => {},
+    },
+    onSignedOut: () => {},
+  });
+  const upload = (bytes, options?) =>
+    uploadPhoto(
+      api,
+      {
+        formPart: async () => bytes && new Blob([bytes]),
+        remove: async () => {},
+      },
+      PHOTO,
+      options,
+    );
+  return {company, route, api, upload};
+}
+
+function fakeTheClock() {
+  vi.useFakeTimers({
+    toFake: ['setTimeout', 'clearTimeout'],
+    shouldAdvanceTime: true,
+  });
+  onTestFinished(() => void vi.useRealTimers());
+}
+
+test('a photo goes up with progress and comes down again, each past an expired token', async () => {
+  const {company, api, upload} = await signInAna();
+  const progress = [];
+  company.clock.advance(HOUR);
+  const stored = await upload(jpeg, {onProgress: part => progress.push(part)});
+  expect(stored).toMatchObject({width: 1600, height: 1200});
+  expect(progress.at(-1)).toBe(1);
+
+  company.clock.advance(HOUR);
+  const thumbnail = await downloadPhoto(api, stored.key, 'thumbnail');
+  expect(await sharp(thumbnail).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 560,
+  });
+});
+
+test('a missing file and a file that is no image are refused for good, with the cause', async () => {
+  const {upload} = await signInAna();
+  await expect(upload(null)).rejects.toMatchObject({
+    code: 'refused',
+    message: expect.stringContaining('no longer on this device'),
+  });
+  await expect(upload('Dear Ana')).rejects.toMatchObject({
+    code: 'invalid',
+    message: expect.stringContaining('not an image'),
+  });
+});
+
+test('an upload that stalls times out, and can be sent again', async () => {
+  const {company, route, upload} = await signInAna();
+  const relay = await startRelay(company.url);
+  route.url = relay.url;
+  const swallowed = new Promise(resolve => (relay.meddle = resolve));
+  fakeTheClock();
+
+  const outcome = upload(jpeg).catch(error => error);
+  await swallowed;
+  vi.advanceTimersByTime(6 * STALL_MS);
+  expect(await outcome).toMatchObject({code: 'timeout'});
+
+  vi.useRealTimers();
+  relay.mend();
+  expect(await upload(jpeg)).toHaveProperty('key');
+});
+
+test('an upload that keeps moving may take many times the stall limit', async () => {
+  const {api} = await signInAna();
+  const progress = [];
+  let reported = () => {};
+  // A slow line: each piece waits for a report of progress, then takes nearly the whole limit.
+  const file = new File([jpeg], 'photo.jpg');
+  file.stream = async function* () {
+    const size = Math.ceil(jpeg.length / 8);
+    for (let start = 0; start < jpeg.length; start += size) {
+      const report = new Promise(resolve => (reported = resolve));
+      yield jpeg.subarray(start, start + size);
+      await report;
+      vi.advanceTimersByTime(STALL_MS - 1000);
+    }
+  };
+  fakeTheClock();
+
+  const stored = await uploadPhoto(
+    api,
+    {formPart: async () => file, remove: async () => {}},
+    PHOTO,
+    {
+      onProgress(part) {
+        progress.push(part);
+        reported();
+      },
+    },
+  );
+  expect(stored).toMatchObject({width: 1600, height: 1200});
+  expect(progress.length).toBeGreaterThanOrEqual(8);
+  expect(progress).toEqual(progress.toSorted((a, b) => a - b));
+});

@@ -1,0 +1,83 @@
+// Stands in for the phone's file system and image codecs. An image is a file that describes itself.
+
+export const disk = new Map<string, Uint8Array>();
+
+export const imageFile = (image: object) => Buffer.from(JSON.stringify(image));
+export const imageAt = (uri: string) =>
+  JSON.parse(Buffer.from(disk.get(uri)!).toString());
+
+class Entry {
+  uri: string;
+  constructor(...parts: (string | Entry)[]) {
+    this.uri = parts
+      .map(part => (typeof part === 'string' ? part : part.uri))
+      .join('/');
+  }
+}
+
+class File extends Entry {
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+  get exists() {
+    return disk.has(this.uri);
+  }
+  get size() {
+    return disk.get(this.uri)!.length;
+  }
+  bytes = async () => disk.get(this.uri);
+  write = (bytes: Uint8Array) => disk.set(this.uri, bytes);
+  delete = () => disk.delete(this.uri);
+  moveSync(to: File) {
+    to.write(disk.get(this.uri)!);
+    this.delete();
+  }
+}
+
+class Directory extends Entry {
+  exists = true;
+  create() {}
+  list = () =>
+    [...disk.keys()]
+      .filter(uri => uri.startsWith(this.uri))
+      .map(uri => new File(uri));
+}
+
+export const fileSystem = {
+  File,
+  Directory,
+  Paths: {
+    document: new Directory('file:///documents'),
+    cache: new Directory('file:///cache'),
+  },
+};
+
+function manipulate(source: string) {
+  let size = {};
+  const context = {
+    release() {},
+    resize(wanted: object) {
+      size = wanted;
+      return context;
+    },
+    async renderAsync() {
+      const {width, height} = {...imageAt(source), ...size};
+      return {
+        width,
+        height,
+        release() {},
+        async saveAsync({format}: {format: string}) {
+          const uri = `${source}.${format}`;
+          disk.set(uri, imageFile({format, width, height}));
+          return {uri, width, height};
+        },
+      };
+    },
+  };
+  return context;
+}
+
+export const imageManipulator = {
+  ImageManipulator: {manipulate},
+  SaveFormat: {JPEG: 'jpeg'},
+};

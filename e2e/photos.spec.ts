@@ -1,0 +1,272 @@
+import type {Page} from '@playwright/test';
+import type {Message, Page as Paged} from '@staffroom/protocol';
+import sharp from 'sharp';
+
+import {type Company, expect, test} from './support';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true}).last();
+
+const photosIn = (page: Page) =>
+  page.getByRole('button', {name: 'Photo from Mia Chen', exact: true});
+
+/** The widths of the pictures that have really been drawn. */
+const drawnWidths = (page: Page, within = 'body') =>
+  page.locator(`${within} img`).evaluateAll(images =>
+    images
+      .map(image => (image as HTMLImageElement).naturalWidth)
+      .filter(Boolean)
+      .sort((a, b) => a - b),
+  );
+
+const storedPhotoCount = (page: Page) =>
+  page.evaluate(async () => {
+    const done = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
+    let count = 0;
+    for (const {name = ''} of await indexedDB.databases()) {
+      const database = await done(indexedDB.open(name));
+      count += await done(
+        database.transaction('files').objectStore('files').count(),
+      );
+    }
+    return count;
+  });
+
+const picture = async (
+  name: string,
+  width: number,
+  height: number,
+  background: string,
+) => ({
+  name,
+  mimeType: 'image/png',
+  buffer: await sharp({create: {width, height, channels: 3, background}})
+    .png()
+    .toBuffer(),
+});
+type PickedFile = Awaited<ReturnType<typeof picture>>;
+
+async function choose(page: Page, files: PickedFile[]) {
+  await button(page, 'Add photos').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /Choose from library/).click();
+  await (await chooser).setFiles(files);
+}
+
+async function sendText(page: Page, text: string) {
+  await page.getByRole('textbox', {name: 'Message'}).fill(text);
+  await button(page, 'Send').click();
+}
+
+async function startChat(company: Company) {
+  const mia = await company.invite('Mia Chen');
+  const omar = await company.invite('Omar Haddad');
+  const {id} = await mia.api<{id: string}>('POST', '/conversations', {
+    memberIds: [omar.id],
+  });
+  const path = `/conversations/${id}/messages`;
+  return {
+    mia,
+    omar,
+    async enter(page: Page) {
+      await page.goto(`/app/chats/${id}`);
+      await expect(page.getByRole('textbox', {name: 'Message'})).toBeVisible();
+    },
+    received: async () =>
+      (await omar.api<Paged<Message>>('GET', path)).items
+        .reverse()
+        .map(({text, imageSize: size}) =>
+          [size && `${size.width}x${size.height}`, text]
+            .filter(Boolean)
+            .join(' '),
+        ),
+  };
+}
+
+test('library photos arrive with their caption at 1600 px at most, open full-screen and read offline', async ({
+  company,
+  openWindow,
+}) => {
+  const chat = await startChat(company);
+  const {page: mia} = await openWindow(chat.mia);
+  const {page: omar, cut} = await openWindow(chat.omar);
+  await chat.enter(mia);
+  await chat.enter(omar);
+
+  await choose(mia, [
+    await picture('wide.png', 4000, 3000, 'teal'),
+    {name: 'rota.txt', mimeType: 'text/plain', buffer: Buffer.from('Monday')},
+    await picture('mistake.png', 300, 300, 'red'),
+    await picture('small.png', 400, 500, 'orange'),
+  ]);
+  await expect(
+    mia.getByText(/rota.txt: The file is not an image/),
+  ).toBeVisible();
+  await button(mia, 'Photo 2 of 3').click();
+  await button(mia, 'Remove this photo').click();
+  await mia.getByRole('textbox', {name: 'Caption'}).fill('The cold room');
+  //SHOT mia preview
+  await button(mia, 'Send photos').click();
+
+  await expect
+    .poll(chat.received)
+    .toEqual(['1600x1200', '400x500 The cold room']);
+  await expect.poll(() => drawnWidths(omar)).toEqual([400, 560]);
+  await expect.poll(() => drawnWidths(mia)).toEqual([400, 1600]);
+  //SHOT mia sent
+
+  await omar
+    .getByRole('article')
+    .filter({has: photosIn(omar), hasNotText: 'The cold room'})
+    .getByRole('button', {name: 'Photo from Mia Chen'})
+    .click();
+  const viewer = omar.getByRole('dialog', {name: 'Mia Chen'});
+  await expect(viewer).toContainText('Today');
+  await expect.poll(() => drawnWidths(omar, '[role=dialog]')).toContain(1600);
+  //SHOT omar viewer
+  const shownWidth = async () =>
+    (await viewer.getByRole('img', {name: 'Photo 1 of 1'}).boundingBox())
+      ?.width;
+  await expect.poll(shownWidth).toBe(390);
+  await expect(async () => {
+    await omar.mouse.dblclick(195, 450, {delay: 30});
+    await expect.poll(shownWidth, {timeout: 2000}).toBeGreaterThan(780);
+  }).toPass();
+  await omar.keyboard.press('Escape');
+  await expect(viewer).toBeHidden();
+
+  cut();
+  await omar.reload();
+  await expect.poll(() => drawnWidths(omar)).toEqual([400, 560]);
+});
+
+test('the camera takes a photo, after a flip and a retake, and asks no other host for anything', async ({
+  company,
+  openWindow,
+}) => {
+  const chat = await startChat(company);
+  const {page} = await openWindow(chat.mia, {permissions: ['camera']});
+  const hosts = new Set<string>();
+  page
+    .context()
+    .on('request', request => hosts.add(new URL(request.url()).origin));
+  await chat.enter(page);
+
+  async function shoot() {
+    await page.waitForFunction(
+      () => document.querySelector('video')?.readyState === 4,
+    );
+    await button(page, 'Take photo').click();
+  }
+  await button(page, 'Add photos').click();
+  //SHOT page sheet
+  await button(page, /Take a photo/).click();
+  //SHOT page camera
+  await shoot();
+  await button(page, 'Retake').click();
+  await button(page, 'Flip camera').click();
+  await shoot();
+  //SHOT page shot
+  await button(page, 'Use photo').click();
+  await button(page, 'Send photos').click();
+
+  await expect
+    .poll(chat.received)
+    .toEqual([expect.stringMatching(/^\d+x\d+$/)]);
+  await expect(page.locator('video')).toHaveCount(0);
+  hosts.delete('null');
+  expect([...hosts]).toEqual([company.url]);
+});
+
+test('a refused camera is explained', async ({company, openWindow}) => {
+  const chat = await startChat(company);
+  const {page} = await openWindow(chat.mia, {permissions: []});
+  await chat.enter(page);
+  await button(page, 'Add photos').click();
+  await button(page, /Take a photo/).click();
+
+  await expect(page.getByText('Camera permission needed')).toBeVisible();
+  await expect(page.getByText(/this site’s settings/)).toBeVisible();
+  //SHOT page denied
+  await page.context().grantPermissions(['camera']);
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+});
+
+test('a photo queued offline waits through a reload, and arrives once between two texts', async ({
+  company,
+  openWindow,
+}) => {
+  const chat = await startChat(company);
+  const {page, cut, restore} = await openWindow(chat.mia);
+  await chat.enter(page);
+  await expect
+    .poll(() => page.evaluate('Object.keys(localStorage).join()'))
+    .toContain('/thread/');
+
+  cut();
+  await sendText(page, 'One');
+  await choose(page, [await picture('leak.png', 900, 1200, 'navy')]);
+  await button(page, 'Send photos').click();
+  await expect(photosIn(page)).toBeVisible();
+  await sendText(page, 'Three');
+  await expect(
+    page.getByRole('article').filter({hasText: 'Three'}),
+  ).toBeVisible();
+  await page.reload();
+  await expect.poll(() => drawnWidths(page)).toEqual([900]);
+  //SHOT page pending
+  const pending = await photosIn(page).locator('img').elementHandle();
+  restore();
+
+  await expect.poll(chat.received).toEqual(['One', '900x1200', 'Three']);
+  await expect
+    .poll(() => storedPhotoCount(page), 'Only the cached copy stays')
+    .toBe(1);
+  expect(
+    await pending?.evaluate(image => image.isConnected),
+    'The picture was not drawn again',
+  ).toBe(true);
+});
+
+test('chosen photos wait through a reload, and none is left after a discard or a sign-out', async ({
+  company,
+  openWindow,
+}) => {
+  const chat = await startChat(company);
+  const {page, cut} = await openWindow(chat.mia);
+  const file = await picture('shelf.png', 800, 600, 'green');
+  await chat.enter(page);
+
+  await choose(page, [file, file]);
+  await expect
+    .poll(() => page.evaluate('JSON.stringify(localStorage)'))
+    .toContain('.jpg');
+  await page.reload();
+  await button(page, 'Unsent photos: 2').click();
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => storedPhotoCount(page)).toBe(0);
+
+  await choose(page, [file]);
+  await button(page, 'Send photos').click();
+  await expect.poll(chat.received).toHaveLength(1);
+  cut();
+  await choose(page, [file]);
+  await button(page, 'Send photos').click();
+  await expect(photosIn(page)).toHaveCount(2);
+  expect(await storedPhotoCount(page)).toBeGreaterThanOrEqual(2);
+
+  await page.goto('/app/profile');
+  await button(page, /Sign out$/).click();
+  await expect(page.getByText('Sign out?')).toBeVisible();
+  await button(page, /^Sign out/).click();
+  await expect(page.getByRole('textbox', {name: 'Work e-mail'})).toBeVisible();
+  await expect.poll(() => storedPhotoCount(page)).toBe(0);
+  await expect
+    .poll(() => page.evaluate('JSON.stringify(localStorage)'))
+    .not.toContain('.jpg');
+});
