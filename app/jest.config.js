@@ -1,5 +1,5 @@
 const SHIPPED_UNCOMPILED =
-  'react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|immer|@reduxjs|react-redux|uuid';
+  'react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|immer|@reduxjs|react-redux|uuid|emoji-regex';
 
 module.exports = {
   preset: 'jest-expo',
@@ -12,8 +12,10 @@ module.exports = {
     // Their Node builds make real connections, so the screens can talk to a real server.
     '^axios$': require.resolve('axios'),
     '^ws$': require.resolve('ws'),
-    // Jest does not compile the .mjs build that a phone takes.
-    '^emoji-regex$': require.resolve('emoji-regex'),
+  },
+  // The preset compiles only .js and .ts, and emoji-regex comes as .mjs alone.
+  transform: {
+    '\\.mjs$': require('jest-expo/jest-preset').transform['\\.[jt]sx?$'],
   },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED})`],
   // After a failure the app may still be signed in, and would go on reconnecting.
