@@ -108,7 +108,6 @@ test('library photos arrive with their caption at 1600 px at most, open full-scr
   await button(mia, 'Photo 2 of 3').click();
   await button(mia, 'Remove this photo').click();
   await mia.getByRole('textbox', {name: 'Caption'}).fill('The cold room');
-  //SHOT mia preview
   await button(mia, 'Send photos').click();
 
   await expect
@@ -116,7 +115,6 @@ test('library photos arrive with their caption at 1600 px at most, open full-scr
     .toEqual(['1600x1200', '400x500 The cold room']);
   await expect.poll(() => drawnWidths(omar)).toEqual([400, 560]);
   await expect.poll(() => drawnWidths(mia)).toEqual([400, 1600]);
-  //SHOT mia sent
 
   await omar
     .getByRole('article')
@@ -126,7 +124,6 @@ test('library photos arrive with their caption at 1600 px at most, open full-scr
   const viewer = omar.getByRole('dialog', {name: 'Mia Chen'});
   await expect(viewer).toContainText('Today');
   await expect.poll(() => drawnWidths(omar, '[role=dialog]')).toContain(1600);
-  //SHOT omar viewer
   const shownWidth = async () =>
     (await viewer.getByRole('img', {name: 'Photo 1 of 1'}).boundingBox())
       ?.width;
@@ -162,14 +159,11 @@ test('the camera takes a photo, after a flip and a retake, and asks no other hos
     await button(page, 'Take photo').click();
   }
   await button(page, 'Add photos').click();
-  //SHOT page sheet
   await button(page, /Take a photo/).click();
-  //SHOT page camera
   await shoot();
   await button(page, 'Retake').click();
   await button(page, 'Flip camera').click();
   await shoot();
-  //SHOT page shot
   await button(page, 'Use photo').click();
   await button(page, 'Send photos').click();
 
@@ -190,7 +184,6 @@ test('a refused camera is explained', async ({company, openWindow}) => {
 
   await expect(page.getByText('Camera permission needed')).toBeVisible();
   await expect(page.getByText(/this site’s settings/)).toBeVisible();
-  //SHOT page denied
   await page.context().grantPermissions(['camera']);
   await button(page, 'Try again').click();
   await expect(button(page, 'Take photo')).toBeEnabled();
@@ -218,7 +211,6 @@ test('a photo queued offline waits through a reload, and arrives once between tw
   ).toBeVisible();
   await page.reload();
   await expect.poll(() => drawnWidths(page)).toEqual([900]);
-  //SHOT page pending
   const pending = await photosIn(page).locator('img').elementHandle();
   restore();
 

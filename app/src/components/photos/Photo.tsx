@@ -50,7 +50,7 @@ function Picture({
     quality,
     retries,
   );
-  const hasHeight = StyleSheet.flatten(style)?.height !== undefined;
+  const hasHeight = StyleSheet.flatten([style]).height !== undefined;
   const frame = [
     styles.frame,
     !hasHeight && {aspectRatio: photo.width / photo.height},

@@ -86,7 +86,7 @@ export function usePhotoUri(
     hasFailed,
     retry: () => setRetries(count => count + 1),
     /** The file may have been sent or evicted since it was found, so it is looked for once more. */
-    onDrawError() {
+    onDrawError: () => {
       setUri(null);
       if (undrawnAttempt === attempt) setFailedAttempt(attempt);
       setUndrawnAttempt(attempt);
