@@ -2,16 +2,8 @@ import {chatEndpoints, syncEndpoint} from '@staffroom/protocol';
 import {selectHasOlder} from 'src/redux/live/chatSelectors';
 import {expect, test} from 'vitest';
 
-import {type Device, createDevice} from './support/device';
+import {type Device, createDevice, numbers, sendAll} from './support/device';
 import {twoColleagues} from './support/office';
-
-const numbers = (count: number) =>
-  Array.from({length: count}, (_, index) => String(index + 1));
-
-async function sendAll(device: Device, chat: string, texts: string[]) {
-  for (const text of texts) await device.send(chat, text);
-  await device.drained();
-}
 
 /** Runs `act` between the server's next catch-up page and the app hearing of it. */
 function duringNextPage(device: Device, act: () => Promise<void>) {

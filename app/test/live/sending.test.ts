@@ -41,6 +41,71 @@ test('a message whose ack is lost is resent, and stored and shown once', async (
   expect(await storedTexts()).toEqual(['Once']);
 });
 
+test('a resend after a lost ack and a server restart gets the same id, and is announced once', async () => {
+  const {ana, ben, chat, company, storedTexts} = await twoColleagues();
+  ana.line.dropsIncoming = frame => frame.type.startsWith('message.');
+  await ana.send(chat, 'Once');
+  await expect.poll(() => ben.texts(chat)).toEqual(['Once']);
+  const {id} = ben.entries(chat)[0]!;
+  await ben.goOffline();
+  await company.restart();
+  await ben.goOnline();
+  ben.line.received.length = 0;
+  ana.line.dropsIncoming = () => false;
+  // Catch-up would settle it without a resend.
+  ana.line.delayReply = () => new Promise(() => {});
+
+  ana.relaunch();
+
+  await expect
+    .poll(() => ana.entries(chat))
+    .toMatchObject([{id, status: 'sent'}]);
+  await ana.send(chat, 'Next');
+  await expect.poll(() => ben.texts(chat)).toEqual(['Once', 'Next']);
+  expect(
+    ben.line.received.filter(frame => frame.type === 'message.new'),
+  ).toHaveLength(1);
+  expect(await storedTexts()).toEqual(['Once', 'Next']);
+});
+
+test('an answer from a phone whose clock is two hours slow is below the question', async () => {
+  const {ana, ben, chat} = await twoColleagues();
+  ana.phone.clockErrorMs = -2 * 3_600_000;
+  await ben.send(chat, 'Ready?');
+  await expect.poll(() => ana.texts(chat)).toEqual(['Ready?']);
+
+  await ana.send(chat, 'Yes');
+
+  expect(ana.texts(chat)).toEqual(['Ready?', 'Yes']);
+  for (const device of [ana, ben]) {
+    await expect
+      .poll(() => device.bubbles(chat))
+      .toEqual(['Ready? (sent)', 'Yes (sent)']);
+  }
+});
+
+test('a message can be withdrawn until it has left, and not after, even across a kill', async () => {
+  const {ana, chat, storedTexts} = await twoColleagues();
+  ana.line.dropsOutgoing = () => true;
+  await ana.send(chat, 'Left');
+  await ana.send(chat, 'Waiting');
+  await ana.goOffline();
+  ana.relaunch();
+  await expect
+    .poll(() => ana.entries(chat).map(entry => entry.canDiscard))
+    .toEqual([false, true]);
+
+  const results = await Promise.all(
+    ana.entries(chat).map(entry => ana.live.discard(entry.clientId)),
+  );
+
+  expect(results).toEqual([false, true]);
+  ana.line.dropsOutgoing = () => false;
+  await ana.goOnline();
+  await ana.drained();
+  expect(await storedTexts()).toEqual(['Left']);
+});
+
 test('an own message that catch-up brings before its ack makes no second bubble', async () => {
   const {ana, ben, chat} = await twoColleagues();
   ana.line.dropsIncoming = frame => frame.type.startsWith('message.');

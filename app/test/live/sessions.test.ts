@@ -1,4 +1,5 @@
-import {userEndpoints} from '@staffroom/protocol';
+import {chatEndpoints, userEndpoints} from '@staffroom/protocol';
+import {draftChanged, selectDraft} from 'src/redux/live/draftsSlice';
 import {expect, test} from 'vitest';
 
 import {twoColleagues} from './support/office';
@@ -23,6 +24,59 @@ test('signing out wipes the outbox and the cache', async () => {
   await ana.send(chat, 'New');
   await ana.drained();
   expect(await storedTexts()).toEqual(['New']);
+});
+
+test('a draft survives a kill, and is gone once it is cleared', async () => {
+  const {ana, accounts, chat} = await twoColleagues();
+  const own = {userId: accounts[0].id, conversationId: chat};
+  const storedDrafts = () =>
+    [...ana.disk.values.keys()].filter(key => key.startsWith('drafts/'));
+  ana.store.dispatch(draftChanged({...own, text: 'Half a', replyToId: '7'}));
+  await expect.poll(storedDrafts).toHaveLength(1);
+
+  ana.relaunch();
+
+  await expect
+    .poll(() => selectDraft(ana.state(), chat))
+    .toEqual({text: 'Half a', replyToId: '7'});
+  ana.store.dispatch(draftChanged({...own, text: '', replyToId: undefined}));
+  await expect.poll(storedDrafts).toEqual([]);
+});
+
+test('after signing out with a slow request, a draft and a queued item, the next person gets none', async () => {
+  const {
+    ana: phone,
+    ben,
+    accounts,
+    chat,
+    company,
+    storedTexts,
+  } = await twoColleagues();
+  const cy = await company.hire('Cy');
+  await ben.send(chat, 'For Ana');
+  await expect.poll(() => phone.texts(chat)).toEqual(['For Ana']);
+  const draft = draftChanged({
+    userId: accounts[0].id,
+    conversationId: chat,
+    text: 'Secret',
+  });
+  phone.store.dispatch(draft);
+  phone.line.dropsOutgoing = () => true;
+  await phone.send(chat, 'Secret too');
+  phone.line.delayReply = async endpoint => {
+    if (endpoint !== chatEndpoints.message) return;
+    await phone.signOut();
+    phone.line.dropsOutgoing = () => false;
+    await phone.signIn(cy.session);
+  };
+
+  await phone.live.fetchMessage(phone.entries(chat)[0]!.id!);
+  phone.store.dispatch(draft);
+
+  await phone.live.saveNow();
+  const kept = JSON.stringify([phone.state(), [...phone.disk.values]]);
+  expect(kept).not.toMatch(/Secret|For Ana/);
+  expect(await storedTexts()).toEqual(['For Ana']);
 });
 
 test('after a session expires, unsent messages wait for the same person only', async () => {

@@ -137,3 +137,11 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
 }
 
 export type Device = ReturnType<typeof createDevice>;
+
+export async function sendAll(device: Device, chat: string, texts: string[]) {
+  for (const text of texts) await device.send(chat, text);
+  await device.drained();
+}
+
+export const numbers = (count: number) =>
+  Array.from({length: count}, (_, index) => String(index + 1));

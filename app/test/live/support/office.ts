@@ -14,6 +14,7 @@ export async function twoColleagues(settings = {}) {
 
   return {
     company,
+    accounts,
     ana,
     ben,
     chat,
