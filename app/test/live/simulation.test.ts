@@ -57,16 +57,17 @@ const expectedView = ({
   })),
 });
 
-async function viewOn(device: Device, id: string) {
+async function viewOn(device: Device, chatId: string) {
   // Taken before paging, which would put a wrong count right.
-  const summary = device.chats().find(chat => chat.conversation.id === id);
-  while (selectHasOlder(device.state(), id)) await device.live.loadOlder(id);
+  const summary = device.chats().find(chat => chat.conversation.id === chatId);
+  while (selectHasOlder(device.state(), chatId))
+    await device.live.loadOlder(chatId);
   return {
     members: summary?.conversation.members,
     unreadCount: summary?.unreadCount,
     isMentioned: summary?.isMentioned,
     messages: device
-      .entries(id)
+      .entries(chatId)
       .map(({id, text, photo, reactions, isDeleted}) => ({
         id,
         text,
