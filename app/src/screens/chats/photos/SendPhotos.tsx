@@ -78,29 +78,30 @@ export function SendPhotos({onClose, ...target}: Props) {
         behavior="padding"
         automaticOffset
         style={styles.body}>
+        {(!isSingle || more.isPreparing) && (
+          <ScrollView
+            horizontal
+            style={styles.strip}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.tiles}>
+            {photos.map((photo, index) => (
+              <PhotoTile
+                key={photo.id}
+                photo={photo}
+                label={`Photo ${index + 1} of ${photos.length}`}
+                selected={photo === shown}
+                onPress={() => setChosen(index)}
+              />
+            ))}
+            {more.isPreparing && <Spinner small color="white" />}
+          </ScrollView>
+        )}
         <PhotoStage>
           {fit => (
             <Photo photo={shown} label="The photo to send" style={fit(shown)} />
           )}
         </PhotoStage>
         <View style={column}>
-          {(!isSingle || more.isPreparing) && (
-            <ScrollView
-              horizontal
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.tiles}>
-              {photos.map((photo, index) => (
-                <PhotoTile
-                  key={photo.id}
-                  photo={photo}
-                  label={`Photo ${index + 1} of ${photos.length}`}
-                  selected={photo === shown}
-                  onPress={() => setChosen(index)}
-                />
-              ))}
-              {more.isPreparing && <Spinner small color="white" />}
-            </ScrollView>
-          )}
           <CaptionBar
             caption={draft.caption}
             problem={problem}
@@ -119,10 +120,11 @@ export function SendPhotos({onClose, ...target}: Props) {
 
 const styles = StyleSheet.create({
   body: {flex: 1},
+  strip: {...column, flexGrow: 0},
   tiles: {
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
   },
 });
