@@ -1,5 +1,5 @@
 import {expect, test} from './support';
-import {button, send, startChat} from './support/chats';
+import {button, connect, send, startChat} from './support/chats';
 import {askForCode, enterCode} from './support/signIn';
 
 test('unread counts and mute agree across one person’s windows', async ({
@@ -57,6 +57,35 @@ test('a row marks what is unsent until it has gone, and then a draft', async ({
     .fill('Back up');
   await button(page, 'Back').click();
   await expect(button(page, /^Omar Haddad, Draft: Back up/)).toBeVisible();
+});
+
+test('a group’s row follows typing, the message and its deletion', async ({
+  company,
+  openWindow,
+}) => {
+  const mia = await company.invite('Mia Chen');
+  const omar = await company.invite('Omar Haddad');
+  const {id} = await startChat(omar, [mia, company.admin], 'Nights');
+  const {page} = await openWindow(mia);
+  const {page: typist} = await openWindow(omar);
+  const line = await connect(company, omar);
+
+  await button(typist, /^Nights/).click();
+  await expect(async () => {
+    await typist
+      .getByRole('textbox', {name: 'Message', exact: true})
+      .press('a');
+    await expect(button(page, /^Nights, Omar is typing/)).toBeVisible({
+      timeout: 1000,
+    });
+  }).toPass();
+  const messageId = await line.say(id, 'Wrong chat');
+  await expect(
+    button(page, /^Nights, 1 unread, Omar: Wrong chat/),
+  ).toBeVisible();
+  await line.erase(messageId);
+  await expect(button(page, /^Nights, Omar: Message deleted/)).toBeVisible();
+  line.close();
 });
 
 test('a link waits for the sign-in, but nothing waits after a sign-out', async ({
