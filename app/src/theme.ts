@@ -52,6 +52,7 @@ export const colors = {
   quoteOwnStripe: '#FACFE8',
   quoteOther: '#E1E1E1',
   quoteOtherStripe: '#646464',
+  highlight: 'rgba(211, 51, 144, 0.16)',
   reactionBorder: '#C4CBD5',
   callAccept: '#28A873',
   callDecline: '#D02C1E',
@@ -147,14 +148,23 @@ export const sizes = {
     tile: 64,
     shutter: 72,
   },
+  bubble: {minWidth: '35%', maxWidth: '75%'},
+  reactionChip: 30,
+  replyLane: 80,
+  menu: 220,
   composer: {min: 40, max: 100},
   icon: {xs: 14, sm: 18, md: 24, lg: 28, xl: 44},
   avatar: {xs: 24, sm: 34, md: 40, lg: 50, xl: 88},
 } as const;
 
-export const opacities = {pressed: 0.6, disabled: 0.4} as const;
+export const opacities = {pressed: 0.6, held: 0.85, disabled: 0.4} as const;
 
-export const durations = {toast: 3500, longToast: 6000} as const;
+export const durations = {
+  toast: 3500,
+  longToast: 6000,
+  longPress: 350,
+  highlight: 2500,
+} as const;
 
 export const typography = {
   title: {fontSize: 24, lineHeight: 29, fontWeight: '600'},

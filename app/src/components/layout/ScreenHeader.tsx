@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from 'src/components/buttons/IconButton';
+import {Touchable} from 'src/components/buttons/Touchable';
 import {Text} from 'src/components/text/Text';
 import {sizes, spacing} from 'src/theme';
 
@@ -12,20 +13,21 @@ type Props = {
   /** Between the arrow and the title, such as a conversation's avatar. */
   left?: ReactNode;
   right?: ReactNode;
+  /** Makes a button of the title and what stands left of it. */
+  titleAction?: {label: string; onPress: () => void};
 };
 
-export function ScreenHeader({title, subtitle, onBack, left, right}: Props) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  left,
+  right,
+  titleAction,
+}: Props) {
   const pushedVariant = left ? 'name' : 'heading';
-  return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon="arrow-left"
-          label="Back"
-          onPress={onBack}
-          style={styles.back}
-        />
-      )}
+  const identity = (
+    <>
       {left}
       <View style={styles.titles}>
         <Text
@@ -40,6 +42,28 @@ export function ScreenHeader({title, subtitle, onBack, left, right}: Props) {
           </Text>
         )}
       </View>
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          icon="arrow-left"
+          label="Back"
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
+      {titleAction ? (
+        <Touchable
+          aria-label={titleAction.label}
+          onPress={titleAction.onPress}
+          style={styles.identity}>
+          {identity}
+        </Touchable>
+      ) : (
+        identity
+      )}
       {right}
     </View>
   );
@@ -54,5 +78,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   back: {marginLeft: -spacing.md, marginRight: -spacing.sm},
+  identity: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   titles: {flex: 1},
 });

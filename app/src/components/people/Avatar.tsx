@@ -49,7 +49,7 @@ export function Avatar({id, name, size = 'md', icon}: Props) {
   );
 }
 
-function toneOf(id: string) {
+export function toneOf(id: string) {
   const sum = [...id].reduce((total, part) => total + part.charCodeAt(0), 0);
   return avatarTones[sum % avatarTones.length] ?? avatarTones[0];
 }

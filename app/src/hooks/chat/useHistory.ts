@@ -1,46 +1,49 @@
 import {useEffect, useState} from 'react';
-import {failureOf} from 'src/apis/ApiError';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import {useAppSelector} from 'src/redux/hooks';
 import {live} from 'src/redux/live';
-import {selectHasOlder} from 'src/redux/live/chatSelectors';
+import {selectHasNewer, selectHasOlder} from 'src/redux/live/chatSelectors';
 
-/** Enough to fill a screen, so that there is something to scroll before more is asked for. */
-const SCREENFUL = 20;
+/** Time for the list to take in a page, and to say whether it is still near its end. */
+const PAUSE_MS = 400;
 
-/** Pages older messages in: by itself until the screen is full, and then on request. */
-export function useHistory(conversationId: string, shownCount: number) {
-  const hasOlder = useAppSelector(state =>
-    selectHasOlder(state, conversationId),
+/** Pages messages in at one end of a chat, for as long as the reader is near that end. */
+export function useHistory(
+  conversationId: string,
+  end: 'older' | 'newer',
+  isNear = false,
+) {
+  const hasMore = useAppSelector(state =>
+    (end === 'older' ? selectHasOlder : selectHasNewer)(state, conversationId),
   );
   const isOffline = useIsOffline();
-  const [isAsked, setAsked] = useState(false);
-  const [error, setError] = useState<string>();
-  const [pagesLoaded, setPagesLoaded] = useState(0);
-  const isWanted =
-    hasOlder && !isOffline && !error && (isAsked || shownCount < SCREENFUL);
+  const [step, setStep] = useState<'idle' | 'loading' | 'loaded' | 'failed'>(
+    'idle',
+  );
+  const isWanted = hasMore && isNear && !isOffline;
 
   useEffect(() => {
-    if (!isWanted) return;
-    live()
-      .loadOlder(conversationId)
-      .then(
-        () => {
-          setAsked(false);
-          setPagesLoaded(count => count + 1);
-        },
-        (failure: unknown) => setError(failureOf(failure).message),
-      );
-  }, [isWanted, conversationId, pagesLoaded]);
+    if (step === 'loaded') {
+      const timer = setTimeout(() => setStep('idle'), PAUSE_MS);
+      return () => clearTimeout(timer);
+    }
+    if (step === 'failed' && isOffline) setStep('idle');
+    if (step !== 'idle' || !isWanted) return;
+    setStep('loading');
+    const load = end === 'older' ? 'loadOlder' : 'loadNewer';
+    const page = live()[load](conversationId);
+    page.then(
+      () => setStep('loaded'),
+      () => setStep('failed'),
+    );
+  }, [step, isWanted, isOffline, end, conversationId]);
 
   return {
-    hasOlder,
+    end,
+    hasMore,
     isOffline,
-    error,
-    loadOlder: () => {
-      setError(undefined);
-      setAsked(true);
-    },
+    hasFailed: step === 'failed',
+    retry: () => setStep('idle'),
   };
 }
 

@@ -2,13 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
 import {isInForeground, watchForeground} from 'src/device/foreground';
 import {useAppDispatch} from 'src/redux/hooks';
-import {chatClosed, chatOpened, messageSeen} from 'src/redux/live/chatSlice';
+import {chatClosed, chatOpened} from 'src/redux/live/chatSlice';
 
-/** Tells the store which chat is on screen, and up to which message it has been seen. */
-export function useOpenChat(
-  conversationId: string,
-  seenId: string | null | undefined,
-) {
+/** Tells the store which chat is open. True while someone can be looking at it. */
+export function useOpenChat(conversationId: string) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isInFront = useSyncExternalStore(watchForeground, isInForeground);
@@ -19,9 +16,5 @@ export function useOpenChat(
     return () => void dispatch(chatClosed(conversationId));
   }, [dispatch, conversationId, isFocused]);
 
-  useEffect(() => {
-    if (seenId && isFocused && isInFront) {
-      dispatch(messageSeen({conversationId, id: seenId}));
-    }
-  }, [dispatch, conversationId, seenId, isFocused, isInFront]);
+  return isFocused && isInFront;
 }

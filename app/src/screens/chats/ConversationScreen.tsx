@@ -6,15 +6,18 @@ import type {ScreenProps} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectConversation} from 'src/redux/live/chatSelectors';
 
-import {OpenConversation} from './components/OpenConversation';
+import {OpenConversation} from './conversation/OpenConversation';
 
 export function ConversationScreen({
   navigation,
   route,
 }: ScreenProps<'Conversation'>) {
-  const {conversationId} = route.params;
+  const {conversationId, messageId} = route.params;
   const conversation = useAppSelector(state =>
     selectConversation(state, conversationId),
+  );
+  const departure = useAppSelector(
+    state => state.chat.threads[conversationId]?.departure,
   );
   const syncState = useSyncState();
   const toChats = () => navigation.popTo('Tabs', {screen: 'Chats'});
@@ -25,17 +28,22 @@ export function ConversationScreen({
         <OpenConversation
           key={conversationId}
           conversation={conversation}
+          messageId={messageId}
           onBack={toChats}
         />
       ) : (
         <>
-          <ScreenHeader title="Chat" onBack={toChats} />
+          <ScreenHeader title={departure?.name ?? 'Chat'} onBack={toChats} />
           <ListState
             {...syncState}
             empty={{
               icon: 'chat-remove-outline',
-              title: 'This chat is not here',
-              message: 'The link may be wrong, or you are not in the chat.',
+              title: departure
+                ? 'You are no longer in this group'
+                : 'This chat is not here',
+              message: departure
+                ? 'Its messages are gone from this device. One of its admins can add you again.'
+                : 'The link may be wrong, or you are not in the chat.',
               action: {label: 'See your chats', onPress: toChats},
             }}
           />

@@ -5,9 +5,16 @@ import {Text} from 'src/components/text/Text';
 import type {History} from 'src/hooks/chat/useHistory';
 import {sizes, spacing} from 'src/theme';
 
-/** Stands above the oldest message shown, while there are older ones. */
-export function HistoryEdge({isOffline, error, loadOlder}: History) {
-  if (!isOffline && !error) {
+/** Stands at an end of the list. It keeps its height when the last page is in, so nothing jumps. */
+export function HistoryEdge({
+  end,
+  hasMore,
+  isOffline,
+  hasFailed,
+  retry,
+}: History) {
+  if (!hasMore) return <View style={styles.edge} />;
+  if (!isOffline && !hasFailed) {
     return (
       <View style={styles.edge}>
         <Spinner small />
@@ -17,12 +24,11 @@ export function HistoryEdge({isOffline, error, loadOlder}: History) {
   return (
     <View style={styles.edge}>
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {isOffline
-          ? 'Earlier messages need a connection.'
-          : 'Earlier messages did not load.'}
+        {end === 'older' ? 'Earlier' : 'Later'} messages{' '}
+        {isOffline ? 'need a connection.' : 'did not load.'}
       </Text>
       {!isOffline && (
-        <Button compact variant="text" label="Try again" onPress={loadOlder} />
+        <Button compact variant="text" label="Try again" onPress={retry} />
       )}
     </View>
   );
@@ -30,7 +36,7 @@ export function HistoryEdge({isOffline, error, loadOlder}: History) {
 
 const styles = StyleSheet.create({
   edge: {
-    minHeight: sizes.row,
+    minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

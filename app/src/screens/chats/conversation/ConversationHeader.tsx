@@ -1,0 +1,48 @@
+import {ROLE_LABELS, type User} from '@staffroom/protocol';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {Avatar} from 'src/components/people/Avatar';
+import {useChatIdentity} from 'src/hooks/chat/useChatIdentity';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
+import {useAppSelector} from 'src/redux/hooks';
+import type {ConversationDetails} from 'src/redux/live/thread';
+import {selectTypingIds} from 'src/redux/live/typingSlice';
+
+import {usePeopleAmong} from './usePeopleAmong';
+
+type Props = {conversation: ConversationDetails; onBack: () => void};
+
+function whoIsTyping(typists: User[], isGroup: boolean) {
+  const [first, second] = typists;
+  if (!first) return undefined;
+  if (!isGroup) return 'typing…';
+  return second
+    ? `${typists.length} people are typing…`
+    : `${first.displayName} is typing…`;
+}
+
+export function ConversationHeader({conversation, onBack}: Props) {
+  const {id: conversationId, type, memberIds, isRemoved} = conversation;
+  const navigation = useAppNavigation();
+  const {title, avatar, colleague} = useChatIdentity(conversation);
+  const typists = usePeopleAmong(
+    useAppSelector(state => selectTypingIds(state, conversationId)),
+  );
+  const isGroup = type === 'group';
+  const about = isGroup
+    ? `${memberIds.length} ${memberIds.length === 1 ? 'member' : 'members'}`
+    : colleague && ROLE_LABELS[colleague.role];
+
+  if (isRemoved) return <ScreenHeader title={title} onBack={onBack} />;
+  return (
+    <ScreenHeader
+      title={title}
+      subtitle={whoIsTyping(typists, isGroup) ?? about}
+      left={<Avatar {...avatar} />}
+      titleAction={{
+        label: `${title}, chat info`,
+        onPress: () => navigation.navigate('ChatInfo', {conversationId}),
+      }}
+      onBack={onBack}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import {useMemo, useRef, useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {Banner} from 'src/components/feedback/Banner';
+import {useChatIdentity} from 'src/hooks/chat/useChatIdentity';
+import type {ConversationDetails} from 'src/redux/live/thread';
+import {gradients} from 'src/theme';
+
+import {type Chat, ChatContext} from './ChatContext';
+import {ConversationHeader} from './ConversationHeader';
+import {Composer, type ComposerHandle} from './composer/Composer';
+import {Messages} from './list/Messages';
+import {usePlace} from './list/usePlace';
+import {type MenuRequest, MessageMenu} from './menu/MessageMenu';
+
+type Props = {
+  conversation: ConversationDetails;
+  /** Opens the chat at this message. */
+  messageId: string | undefined;
+  onBack: () => void;
+};
+
+export function OpenConversation({conversation, messageId, onBack}: Props) {
+  const {id: conversationId, type, memberIds, isRemoved} = conversation;
+  const {title, colleague} = useChatIdentity(conversation);
+  const canWrite = !isRemoved && colleague?.active !== false;
+  const composer = useRef<ComposerHandle>(null);
+  const [menu, setMenu] = useState<MenuRequest>();
+  const place = usePlace(conversationId, messageId);
+  const {jumpTo} = place;
+
+  const chat = useMemo<Chat>(
+    () => ({
+      conversationId,
+      isGroup: type === 'group',
+      canWrite,
+      reply: entry => composer.current?.reply(entry),
+      edit: entry => composer.current?.edit(entry),
+      openMenu(entry, top) {
+        Keyboard.dismiss();
+        setMenu({entry, top});
+      },
+      jumpTo,
+    }),
+    [conversationId, type, canWrite, jumpTo],
+  );
+
+  return (
+    <ChatContext value={chat}>
+      <ConversationHeader conversation={conversation} onBack={onBack} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.fill}>
+        <LinearGradient colors={gradients.chat} style={styles.fill}>
+          <Messages place={place} />
+          {canWrite ? (
+            <Composer
+              ref={composer}
+              memberIds={memberIds}
+              onSent={place.jumpToLatest}
+            />
+          ) : (
+            <Banner
+              message={
+                isRemoved
+                  ? 'You are no longer in this chat. What you had not sent is kept here until you discard it.'
+                  : `${title}’s account is deactivated, so they cannot receive messages.`
+              }
+            />
+          )}
+        </LinearGradient>
+      </KeyboardAvoidingView>
+      <MessageMenu request={menu} onClose={() => setMenu(undefined)} />
+    </ChatContext>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {Spinner} from 'src/components/feedback/Spinner';
+import {ListState} from 'src/components/lists/ListState';
+import {useHistory} from 'src/hooks/chat/useHistory';
+import {useAppSelector} from 'src/redux/hooks';
+import {selectEntries} from 'src/redux/live/chatSelectors';
+import {colors, radii, shadows, spacing} from 'src/theme';
+
+import {useChat} from '../ChatContext';
+import {HistoryEdge} from './HistoryEdge';
+import {MessageList} from './MessageList';
+import type {Place} from './usePlace';
+
+export function Messages({place}: {place: Place}) {
+  const {conversationId} = useChat();
+  const entries = useAppSelector(state => selectEntries(state, conversationId));
+  return (
+    <View style={styles.fill}>
+      {entries.length > 0 ? (
+        <MessageList key={place.listKey} entries={entries} place={place} />
+      ) : (
+        <NoMessages />
+      )}
+      {place.isLoading && (
+        <View style={styles.loading}>
+          <Spinner small />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function NoMessages() {
+  const older = useHistory(useChat().conversationId, 'older', true);
+  if (older.hasMore) return <HistoryEdge {...older} />;
+  return (
+    <ListState
+      empty={{
+        icon: 'hand-wave-outline',
+        title: 'No messages yet',
+        message: 'Write the first one below.',
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1, justifyContent: 'center'},
+  loading: {
+    ...shadows.floating,
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.white,
+  },
+});

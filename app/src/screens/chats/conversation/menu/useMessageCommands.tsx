@@ -1,0 +1,82 @@
+import {setStringAsync} from 'expo-clipboard';
+import {useDialog} from 'src/contexts/DialogContext';
+import {useSheet} from 'src/contexts/SheetContext';
+import {useToast} from 'src/contexts/ToastContext';
+import {useMe} from 'src/hooks/account/useMe';
+import {live} from 'src/redux/live';
+import type {ChatEntry} from 'src/redux/live/chatSelectors';
+import type {Intent} from 'src/socket/outboxItems';
+
+import {useChat} from '../ChatContext';
+import {EmojiPicker} from '../emoji/EmojiPicker';
+import {NOT_STORED} from '../message/useDiscard';
+import {Reactors} from './Reactors';
+import {ReadStatus} from './ReadStatus';
+
+/** What the viewer can do with one message. */
+export function useMessageCommands(entry: ChatEntry) {
+  const {conversationId, isGroup, canWrite} = useChat();
+  const me = useMe();
+  const sheet = useSheet();
+  const toast = useToast();
+  const {confirm} = useDialog();
+  const messageId = entry.id ?? '';
+  const isOwn = entry.senderId === me.id;
+  const isOnServer = entry.id !== null && !entry.isDeleted;
+
+  const queue = (intent: Intent) =>
+    void live()
+      .queue(intent)
+      .catch(() => toast.error(NOT_STORED));
+  const hasReacted = (emoji: string) =>
+    entry.reactions[emoji]?.includes(me.id) ?? false;
+  const react = (emoji: string, on: boolean) =>
+    queue({kind: 'react', conversationId, messageId, emoji, on});
+
+  return {
+    isOwn,
+    canRespond: isOnServer && canWrite,
+    canDelete: isOnServer && isOwn,
+    hasReaders: isOnServer && isOwn && isGroup,
+    hasReacted,
+    toggleReaction: (emoji: string) => react(emoji, !hasReacted(emoji)),
+    pickEmoji: () => {
+      const onPick = (emoji: string) => {
+        sheet.close();
+        react(emoji, !hasReacted(emoji));
+      };
+      sheet.open({
+        title: 'React',
+        tall: true,
+        content: <EmojiPicker onPick={onPick} />,
+      });
+    },
+    showReactors: () =>
+      sheet.open({
+        title: 'Reactions',
+        tall: true,
+        content: (
+          <Reactors conversationId={conversationId} messageId={messageId} />
+        ),
+      }),
+    showReaders: () =>
+      sheet.open({
+        title: 'Read status',
+        tall: true,
+        content: <ReadStatus conversationId={conversationId} entry={entry} />,
+      }),
+    copy: async () => {
+      if (await setStringAsync(entry.text)) toast.show('Copied');
+      else toast.error('This device did not allow copying.');
+    },
+    remove: async () => {
+      const isSure = await confirm({
+        title: 'Delete this message?',
+        message: 'It will be gone for everyone in the chat.',
+        confirmLabel: 'Delete',
+        danger: true,
+      });
+      if (isSure) queue({kind: 'delete', conversationId, messageId});
+    },
+  };
+}

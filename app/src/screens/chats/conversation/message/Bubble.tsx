@@ -1,0 +1,102 @@
+import {StyleSheet, View} from 'react-native';
+import {Touchable} from 'src/components/buttons/Touchable';
+import {toneOf} from 'src/components/people/Avatar';
+import {Text} from 'src/components/text/Text';
+import type {ChatEntry} from 'src/redux/live/chatSelectors';
+import {colors, radii, sizes, spacing} from 'src/theme';
+
+import {MessagePhoto} from '../../photos/MessagePhoto';
+import {useChat} from '../ChatContext';
+import {useSenderName} from '../useSenderName';
+import {BubbleFooter} from './BubbleFooter';
+import {MessageText} from './MessageText';
+import {Quote} from './Quote';
+import {useIsBeforeJoining} from './useQuoted';
+
+type Props = {
+  entry: ChatEntry;
+  isOwn: boolean;
+  showsSender: boolean;
+  /** For the parts that take touches themselves. */
+  onLongPress?: () => void;
+};
+
+export function Bubble({entry, isOwn, showsSender, onLongPress}: Props) {
+  const {senderId, text, replyToId, photo, isDeleted} = entry;
+  return (
+    <View style={[styles.bubble, isOwn ? styles.own : styles.other]}>
+      {showsSender && <SenderName id={senderId} />}
+      {isDeleted ? (
+        <Text
+          color={isOwn ? 'white' : 'textSecondary'}
+          style={[styles.words, styles.deleted]}>
+          {isOwn ? 'You deleted this message' : 'This message was deleted'}
+        </Text>
+      ) : (
+        <>
+          {replyToId && (
+            <QuoteLink id={replyToId} isOwn={isOwn} onLongPress={onLongPress} />
+          )}
+          {photo && <MessagePhoto entry={entry} onLongPress={onLongPress} />}
+          {text !== '' && (
+            <View style={styles.words}>
+              <MessageText
+                text={text}
+                mentionIds={entry.mentionIds}
+                isOwn={isOwn}
+                onLongPress={onLongPress}
+              />
+            </View>
+          )}
+        </>
+      )}
+      <BubbleFooter entry={entry} isOwn={isOwn} />
+    </View>
+  );
+}
+
+function SenderName({id}: {id: string}) {
+  return (
+    <Text
+      variant="captionStrong"
+      numberOfLines={1}
+      style={[styles.words, {color: toneOf(id).ink}]}>
+      {useSenderName(id)}
+    </Text>
+  );
+}
+
+type QuoteProps = Pick<Props, 'isOwn' | 'onLongPress'> & {id: string};
+
+function QuoteLink({id, isOwn, onLongPress}: QuoteProps) {
+  const {jumpTo} = useChat();
+  const quote = <Quote messageId={id} onAccent={isOwn} />;
+  if (useIsBeforeJoining(id)) return quote;
+  return (
+    <Touchable
+      accessibilityHint="Goes to the original message"
+      onPress={() => jumpTo(id)}
+      onLongPress={onLongPress}
+      style={styles.quote}>
+      {quote}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    gap: spacing.xxs,
+    padding: spacing.sm,
+    borderRadius: radii.bubble,
+    borderBottomLeftRadius: radii.bubbleTail,
+  },
+  own: {backgroundColor: colors.bubbleOwn, borderTopRightRadius: 0},
+  other: {backgroundColor: colors.bubbleOther, borderTopLeftRadius: 0},
+  words: {paddingHorizontal: spacing.sm},
+  deleted: {fontStyle: 'italic'},
+  quote: {
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    marginBottom: spacing.xxs,
+  },
+});

@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'src/components/text/Text';
+import {clockTime} from 'src/helpers/chatTimes';
+import {useAppSelector} from 'src/redux/hooks';
+import type {ChatEntry} from 'src/redux/live/chatSelectors';
+import {selectTick} from 'src/redux/live/receipts';
+import {spacing} from 'src/theme';
+
+import {useChat} from '../ChatContext';
+import {DeliveryMark} from './DeliveryMark';
+
+type Props = {entry: ChatEntry; isOwn: boolean};
+
+export function BubbleFooter({entry, isOwn}: Props) {
+  const {conversationId} = useChat();
+  const {status, at, isEdited, isDeleted} = entry;
+  const tick = useAppSelector(state =>
+    isOwn && !isDeleted ? selectTick(state, conversationId, entry) : undefined,
+  );
+  const ink = isOwn ? 'white' : 'textSecondary';
+  return (
+    <View style={styles.footer}>
+      <Text variant="tiny" color={ink}>
+        {isEdited && !isDeleted && 'Edited · '}
+        {status === 'pending' ? 'Pending' : clockTime(at)}
+      </Text>
+      {tick && <DeliveryMark status={tick} color={ink} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+});
