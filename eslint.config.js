@@ -6,7 +6,7 @@ import path from 'node:path';
 import ts from 'typescript-eslint';
 
 const ROOT = import.meta.dirname;
-const SOURCE = ['{app,protocol,server}/src/**/*.{ts,tsx}'];
+const SOURCE = ['{app,protocol,server}/src/**/*.{ts,tsx}', 'bench/**/*.ts'];
 const app = (...folders) => folders.map(folder => `app/src/${folder}`);
 
 const FORBIDDEN_DIRECTIONS = [

@@ -1,9 +1,9 @@
-import {expect} from '@playwright/test';
-import {type ChildProcess, spawn} from 'node:child_process';
-import {once} from 'node:events';
+import {type ChildProcessWithoutNullStreams, spawn} from 'node:child_process';
+import {EventEmitter, once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {createInterface} from 'node:readline';
 
 export const ROOT = path.resolve(import.meta.dirname, '../..');
 export const DEMO_CODE = '000000';
@@ -19,23 +19,28 @@ export type ServerOptions = {
 /** Starts the built server as a child process, on a fresh folder and a free port. */
 export async function startServer({args = [], settings}: ServerOptions = {}) {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'staffroom-e2e-'));
-  let output = '';
-  let child: ChildProcess;
+  const lines: string[] = [];
+  const news = new EventEmitter().setMaxListeners(0);
+  let child: ChildProcessWithoutNullStreams;
   const isRunning = () => child.exitCode === null && child.signalCode === null;
 
-  /** Waits for a match in what is printed from `from` on, and gives its group. */
+  /** Waits for a match in what is printed from line `from` on, and gives its group. */
   async function printed(pattern: RegExp, from = 0) {
-    const find = () => pattern.exec(output.slice(from))?.[1];
-    await expect
-      .poll(() => find() !== undefined || !isRunning(), {
-        message: `The server prints ${String(pattern)}`,
-        intervals: [50],
-        timeout: 60_000,
-      })
-      .toBe(true);
-    const found = find();
-    if (found === undefined) throw new Error(`The server ended:\n${output}`);
-    return found;
+    const deadline = Date.now() + 60_000;
+    for (let next = from; ;) {
+      while (next < lines.length) {
+        const found = pattern.exec(lines[next++] ?? '')?.[1];
+        if (found !== undefined) return found;
+      }
+      if (!isRunning() || Date.now() > deadline) {
+        throw new Error(
+          `The server did not print ${String(pattern)}:\n${lines.slice(-50).join('\n')}`,
+        );
+      }
+      await once(news, 'news', {signal: AbortSignal.timeout(1000)}).catch(
+        () => {},
+      );
+    }
   }
 
   function launch(port: string) {
@@ -44,12 +49,14 @@ export async function startServer({args = [], settings}: ServerOptions = {}) {
       cwd: ROOT,
       env: {TZ: process.env.TZ, DATA_DIR: dataDir, PORT: port, ...settings},
     });
-    for (const stream of [child.stdout, child.stderr]) {
-      stream
-        ?.setEncoding('utf8')
-        .on('data', (text: string) => (output += text));
+    child.on('close', () => news.emit('news'));
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({input}).on('line', line => {
+        lines.push(line);
+        news.emit('news');
+      });
     }
-    return printed(READY, output.length);
+    return printed(READY, lines.length);
   }
 
   /** Gives the exit code, or null if the signal was not handled. */
@@ -61,7 +68,11 @@ export async function startServer({args = [], settings}: ServerOptions = {}) {
     return child.exitCode;
   }
 
+  const killAtExit = () => child.kill('SIGKILL');
+  process.on('exit', killAtExit);
+
   async function dispose() {
+    process.off('exit', killAtExit);
     await stop();
     rmSync(dataDir, {recursive: true, force: true});
   }
@@ -74,7 +85,9 @@ export async function startServer({args = [], settings}: ServerOptions = {}) {
   return {
     /** The origin, without `/app/`. */
     url,
-    output: () => output,
+    dataDir,
+    pid: () => child.pid ?? 0,
+    output: () => lines.join('\n'),
     printed,
     stop,
     dispose,
@@ -86,7 +99,7 @@ export async function startServer({args = [], settings}: ServerOptions = {}) {
     setUpLink: () => printed(SET_UP_LINK),
     /** The code that is mailed to `email` because of what `ask` does. */
     async mailedCode(email: string, ask: () => Promise<unknown>) {
-      const from = output.length;
+      const from = lines.length;
       await ask();
       const address = email.replace(/\W/g, '\\$&');
       return printed(new RegExp(`Mail to ${address}: .*?(\\d{6})`), from);

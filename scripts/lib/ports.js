@@ -1,0 +1,13 @@
+import {once} from 'node:events';
+import {createServer} from 'node:net';
+
+/** For programs that cannot be told to pick a port themselves. */
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const {port} = /** @type {import('node:net').AddressInfo} */ (
+    probe.address()
+  );
+  await once(probe.close(), 'close');
+  return port;
+}
