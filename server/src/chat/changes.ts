@@ -62,12 +62,10 @@ const changedMessages: ChangeSource = async (
     .orderBy('messages.changedVersion')
     .limit(limit)
     .execute();
-  return rows
-    .map(toMessage)
-    .map(message => ({
-      version: message.version,
-      frame: {type: 'message.update', message},
-    }));
+  return rows.map(toMessage).map(message => ({
+    version: message.version,
+    frame: {type: 'message.update', message},
+  }));
 };
 
 const readMarks: ChangeSource = async (

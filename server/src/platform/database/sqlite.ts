@@ -13,6 +13,11 @@ export function openSqlite(dataDir: string): Engine {
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // A batch of messages touches a page for each conversation. Checkpointing every 40 MB, not every 4,
+  // writes each of those pages back once for many batches.
+  file.pragma('wal_autocheckpoint = 10000');
+  // Otherwise each insert of many rows spills its undo log to a temporary file.
+  file.pragma('temp_store = MEMORY');
   // Deleted text is overwritten, not left behind in free space.
   file.pragma('secure_delete = ON');
 

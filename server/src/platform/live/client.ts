@@ -1,13 +1,22 @@
 import type {ServerFrame} from '@staffroom/protocol';
 import type {Duplex} from 'node:stream';
-import {WebSocket} from 'ws';
+import {Sender, WebSocket} from 'ws';
 
 // Past this a reader is dropped. It reconnects and catches up, so the backlog need not be kept.
 const LARGEST_BACKLOG_BYTES = 1024 * 1024;
-const AS_TEXT = {binary: false};
 
+// ws exports its framing, but its published types leave it out.
+declare module 'ws' {
+  const Sender: {
+    frame(data: Buffer, options: {fin: boolean; opcode: number}): Buffer[];
+  };
+}
+
+/** The bytes that go on the wire, made once however many sockets they go to. */
 export const serialise = (frame: ServerFrame) =>
-  Buffer.from(JSON.stringify(frame));
+  Buffer.concat(
+    Sender.frame(Buffer.from(JSON.stringify(frame)), {fin: true, opcode: 1}),
+  );
 
 // A socket's frames from one commit leave in one system call.
 const corked: Duplex[] = [];
@@ -42,6 +51,6 @@ export class Client {
       if (corked.push(this.stream) === 1) process.nextTick(uncorkAll);
     }
     this.framesSent += 1;
-    this.socket.send(frame, AS_TEXT);
+    this.stream.write(frame);
   }
 }
