@@ -5,13 +5,6 @@ import {Sender, WebSocket} from 'ws';
 // Past this a reader is dropped. It reconnects and catches up, so the backlog need not be kept.
 const LARGEST_BACKLOG_BYTES = 1024 * 1024;
 
-// ws exports its framing, but its published types leave it out.
-declare module 'ws' {
-  const Sender: {
-    frame(data: Buffer, options: {fin: boolean; opcode: number}): Buffer[];
-  };
-}
-
 /** The bytes that go on the wire, made once however many sockets they go to. */
 export const serialise = (frame: ServerFrame) =>
   Buffer.concat(
