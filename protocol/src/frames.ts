@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {chatClientFrames, chatServerFrames} from './chat/frames';
+import {notificationFrame} from './notifications';
 import {userSchema} from './users';
 
 export const SOCKET_PATH = '/ws';
@@ -19,7 +20,12 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
 export type ClientFrame = z.infer<typeof clientFrameSchema>;
 
 /** Records that the app reads over REST, and reads again when they change. */
-export const topicSchema = z.enum(['tasks']);
+export const topicSchema = z.enum([
+  /** Any task. Everyone hears, so only what is on screen should follow it. */
+  'tasks',
+  /** A task of which you are, or just were, the creator or assignee. */
+  'myTasks',
+]);
 export type Topic = z.infer<typeof topicSchema>;
 
 export const serverFrameSchema = z.discriminatedUnion('type', [
@@ -37,6 +43,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     id: z.string().optional(),
   }),
   z.object({type: z.literal('user.update'), user: userSchema}),
+  notificationFrame,
   ...chatServerFrames,
 ]);
 export type ServerFrame = z.infer<typeof serverFrameSchema>;

@@ -1,14 +1,28 @@
 import {z} from 'zod';
 
 import type {Endpoint} from '../endpoint';
-import {idParams, pageOf, pageQuery} from '../fields';
 import {
+  emptyReply,
+  idField,
+  idParams,
+  pageOf,
+  pageQuery,
+  searchField,
+  timeField,
+} from '../fields';
+import {taskEventSchema} from './history';
+import {
+  TASK_STATUSES,
+  assigneeField,
+  checklistField,
+  repeatRhythmSchema,
+  taskBatchSchema,
+  taskDetailsSchema,
   taskInputSchema,
   taskPrioritySchema,
   taskSchema,
-  taskStatusSchema,
 } from './task';
-import {taskCommandSchema, taskEventSchema} from './transitions';
+import {seenVersionSchema, taskCommandSchema} from './transitions';
 
 // A query string spells "any" as an empty value.
 const anyOr = <Choice extends z.ZodType>(choice: Choice) =>
@@ -16,16 +30,57 @@ const anyOr = <Choice extends z.ZodType>(choice: Choice) =>
 
 const taskFilterSchema = z.object({
   view: z.enum(['mine', 'assignedByMe', 'team']).default('mine'),
-  status: anyOr(taskStatusSchema),
+  /** `needsReassigning` is rejected, or open with a deactivated assignee. */
+  status: anyOr(
+    z.enum([...TASK_STATUSES, 'open', 'unfinished', 'needsReassigning']),
+  ),
   priority: anyOr(taskPrioritySchema),
+  assigneeId: anyOr(idField),
+  creatorId: anyOr(idField),
+  q: searchField.optional(),
 });
 export type TaskFilter = z.infer<typeof taskFilterSchema>;
 
-const taskPageSchema = pageOf(taskSchema).extend({
-  /** How many tasks wait for the caller's answer, whatever the filter. */
-  awaitingYou: z.number(),
+/** "Today" is the phone's day. Without these it is the company's. */
+const dayQuery = z.object({
+  dayStartsAt: timeField.optional(),
+  dayEndsAt: timeField.optional(),
 });
-export type TaskPage = z.infer<typeof taskPageSchema>;
+export type DayQuery = z.infer<typeof dayQuery>;
+
+const taskCountsSchema = z.object({
+  toAnswer: z.number(),
+  toApprove: z.number(),
+  toReassign: z.number(),
+  /** Your open tasks that fall due today, whether or not that moment has passed. */
+  dueToday: z.number(),
+  overdue: z.number(),
+});
+export type TaskCounts = z.infer<typeof taskCountsSchema>;
+
+export const OVERVIEW_DAYS = 30;
+
+const workloadSchema = z.object({
+  userId: z.string(),
+  /** Overdue ones included. */
+  open: z.number(),
+  overdue: z.number(),
+  /** In the last `OVERVIEW_DAYS`. */
+  done: z.number(),
+  doneOnTime: z.number(),
+});
+export type Workload = z.infer<typeof workloadSchema>;
+
+const taskRepeatSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  creatorId: z.string(),
+  assigneeId: z.string(),
+  rhythm: repeatRhythmSchema,
+  /** When the newest task of the series is due, which is when the next is made. */
+  latestDueAt: z.string(),
+});
+export type TaskRepeat = z.infer<typeof taskRepeatSchema>;
 
 /** The 409 of an action brings the task as it now stands. */
 export const taskConflictSchema = z.object({task: taskSchema});
@@ -39,20 +94,73 @@ export const taskEndpoints = {
     body: taskInputSchema,
     reply: taskSchema,
   },
+  createMany: {
+    method: 'POST',
+    path: '/tasks/batch',
+    summary: 'Assign the same work to several people, one task each',
+    access: 'manager',
+    body: taskBatchSchema,
+    reply: z.object({items: z.array(taskSchema)}),
+  },
   list: {
     method: 'GET',
     path: '/tasks',
-    summary: 'Tasks, soonest due first. All staff may read the team view',
+    summary:
+      'Open tasks as overdue, today and upcoming, each by priority; then done, rejected and finished ones, newest first',
     access: 'employee',
-    query: pageQuery.extend(taskFilterSchema.shape),
-    reply: taskPageSchema,
+    query: pageQuery.extend(taskFilterSchema.shape).extend(dayQuery.shape),
+    reply: pageOf(taskSchema),
+  },
+  export: {
+    method: 'GET',
+    path: '/tasks/export.csv',
+    summary: 'The whole of a filtered list, for a spreadsheet',
+    access: 'manager',
+    query: taskFilterSchema,
+  },
+  counts: {
+    method: 'GET',
+    path: '/tasks/counts',
+    summary: 'What waits for you',
+    access: 'employee',
+    query: dayQuery,
+    reply: taskCountsSchema,
+  },
+  overview: {
+    method: 'GET',
+    path: '/tasks/overview',
+    summary: 'The workload of everyone who has open or recently done tasks',
+    access: 'manager',
+    reply: pageOf(workloadSchema),
   },
   get: {
     method: 'GET',
     path: '/tasks/:id',
-    summary: 'One task',
+    summary: 'One task. All staff may read it',
     access: 'employee',
     params: idParams,
+    reply: taskSchema,
+  },
+  edit: {
+    method: 'PATCH',
+    path: '/tasks/:id',
+    summary:
+      'Change a task that is not done yet, as its creator. Another assignee reassigns it',
+    access: 'employee',
+    params: idParams,
+    body: taskDetailsSchema
+      .extend({assigneeId: assigneeField})
+      .partial()
+      .extend(seenVersionSchema.shape),
+    reply: taskSchema,
+  },
+  tick: {
+    method: 'PUT',
+    path: '/tasks/:id/checklist',
+    summary: 'Say which steps are ticked, as the assignee',
+    access: 'employee',
+    params: idParams,
+    body: z.object({checked: checklistField}),
     reply: taskSchema,
   },
   history: {
@@ -73,5 +181,22 @@ export const taskEndpoints = {
     params: idParams,
     body: taskCommandSchema,
     reply: taskSchema,
+  },
+  repeats: {
+    method: 'GET',
+    path: '/task-repeats',
+    summary:
+      "The repeats that you can stop: your own, or everyone's for a super admin",
+    access: 'employee',
+    query: pageQuery,
+    reply: pageOf(taskRepeatSchema),
+  },
+  stopRepeat: {
+    method: 'DELETE',
+    path: '/task-repeats/:id',
+    summary: 'Make no more tasks from a repeat. Those already made stay',
+    access: 'employee',
+    params: idParams,
+    reply: emptyReply,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -23,6 +23,24 @@ export const TASK_STATUSES = [
 export const taskStatusSchema = z.enum(TASK_STATUSES);
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
+/** The assignee has work to do. Only these fall overdue. */
+export const OPEN_STATUSES: readonly TaskStatus[] = ['assigned', 'accepted'];
+/** All but approved and cancelled. */
+export const UNFINISHED_STATUSES: readonly TaskStatus[] = [
+  ...OPEN_STATUSES,
+  'rejected',
+  'done',
+];
+
+export const REPEAT_RHYTHMS = [
+  'daily',
+  'weekdays',
+  'weekly',
+  'monthly',
+] as const;
+export const repeatRhythmSchema = z.enum(REPEAT_RHYTHMS);
+export type RepeatRhythm = z.infer<typeof repeatRhythmSchema>;
+
 export const taskSchema = z.object({
   id: z.string(),
   title: z.string(),
@@ -34,34 +52,116 @@ export const taskSchema = z.object({
   proofRequired: z.boolean(),
   status: taskStatusSchema,
   rejectReason: z.string().nullable(),
+  /** Of the current round. Earlier rounds are in the history. */
   proofKeys: z.array(z.string()),
+  referenceKeys: z.array(z.string()),
+  checklist: z.array(z.object({text: z.string(), done: z.boolean()})),
+  /** Null once the repeat has been stopped. */
+  repeat: z.object({id: z.string(), rhythm: repeatRhythmSchema}).nullable(),
+  doneAt: z.string().nullable(),
   createdAt: z.string(),
   updatedAt: z.string(),
-  /** Rises with every change. An action names the version that its sender saw. */
+  /**
+   * An action names the version that its sender saw. It rises with each transition and edit, but not
+   * with a comment or a tick, which should make nobody's action fail.
+   */
   version: z.number(),
 });
 export type Task = z.infer<typeof taskSchema>;
 
-export const taskInputSchema = z.object({
+const isDistinct = (values: string[]) => new Set(values).size === values.length;
+
+export const taskPhotosField = z
+  .array(idField)
+  .overwrite(keys => [...new Set(keys)])
+  .max(LIMITS.taskPhotos, `Add at most ${LIMITS.taskPhotos} photos`);
+
+export const checklistStepField = requiredLine('A step', LIMITS.checklistStep);
+
+/** A step is known by its text, so a tick survives edits to the steps around it. */
+export const checklistField = z
+  .array(checklistStepField)
+  .max(
+    LIMITS.checklistSteps,
+    `A checklist can have at most ${LIMITS.checklistSteps} steps`,
+  )
+  .refine(isDistinct, 'Two steps are the same. Make each one different');
+
+export const assigneeField = z
+  .string('Choose who will do it')
+  .min(1, 'Choose who will do it')
+  .pipe(idField);
+
+/** What the creator can edit. */
+export const taskDetailsSchema = z.object({
   title: requiredLine('Title', LIMITS.taskTitle),
-  description: optionalText('Description', LIMITS.taskDescription).default(''),
-  assigneeId: z
-    .string('Choose who will do it')
-    .min(1, 'Choose who will do it')
-    .pipe(idField),
-  priority: taskPrioritySchema.default('normal'),
+  description: optionalText('Description', LIMITS.taskDescription),
+  priority: taskPrioritySchema,
   dueAt: z
     .string('Choose when it is due')
     .min(1, 'Choose when it is due')
     .pipe(timeField),
-  proofRequired: z.boolean().default(true),
+  proofRequired: z.boolean(),
+  /** Your own uploads, or the reference photos of another task. */
+  referenceKeys: taskPhotosField,
+  checklist: checklistField,
 });
-export type TaskInput = z.infer<typeof taskInputSchema>;
+export type TaskDetails = z.infer<typeof taskDetailsSchema>;
+
+const {shape} = taskDetailsSchema;
+const newTaskSchema = taskDetailsSchema.extend({
+  description: shape.description.default(''),
+  priority: shape.priority.default('normal'),
+  proofRequired: shape.proofRequired.default(true),
+  referenceKeys: shape.referenceKeys.default([]),
+  checklist: shape.checklist.default([]),
+  /** Each later task is made when the one before it falls due, at the same time of the company's day. */
+  repeat: repeatRhythmSchema.nullable().default(null),
+});
+
+export const taskInputSchema = newTaskSchema.extend({
+  assigneeId: assigneeField,
+});
+
+export const taskBatchSchema = newTaskSchema.extend({
+  assigneeIds: z
+    .array(idField)
+    .overwrite(ids => [...new Set(ids)])
+    .min(1, 'Choose who will do it')
+    .max(
+      LIMITS.assigneesAtOnce,
+      `Choose at most ${LIMITS.assigneesAtOnce} people at once`,
+    ),
+});
+export type TaskBatch = z.infer<typeof taskBatchSchema>;
 
 /** Apart from the schema, because it needs a clock and holds only when the date is set. */
 export const dueDateProblem = (dueAt: string, now: number) =>
   Date.parse(dueAt) <= now ? 'The due date must be in the future' : undefined;
 
 export const isOverdue = (task: Pick<Task, 'status' | 'dueAt'>, now: number) =>
-  (task.status === 'assigned' || task.status === 'accepted') &&
-  now > Date.parse(task.dueAt);
+  OPEN_STATUSES.includes(task.status) && now > Date.parse(task.dueAt);
+
+/** Undefined until it is done. */
+export const wasOnTime = ({doneAt, dueAt}: Pick<Task, 'doneAt' | 'dueAt'>) =>
+  doneAt === null ? undefined : Date.parse(doneAt) <= Date.parse(dueAt);
+
+/** What stands in the way of marking it done with these photos and ticks. */
+export function completionProblem(
+  task: Pick<Task, 'proofRequired' | 'checklist'>,
+  photoCount: number,
+) {
+  if (task.checklist.some(step => !step.done)) {
+    return {
+      field: 'checked',
+      message: 'Tick every step of the checklist first',
+    };
+  }
+  if (task.proofRequired && photoCount === 0) {
+    return {field: 'proofKeys', message: 'Add at least one photo as proof'};
+  }
+  return undefined;
+}
+
+export const withTicks = (checklist: Task['checklist'], checked: string[]) =>
+  checklist.map(({text}) => ({text, done: checked.includes(text)}));

@@ -1,58 +1,95 @@
 import {z} from 'zod';
 
+import {idField} from '../fields';
 import {LIMITS} from '../limits';
-import {requiredText} from '../text';
-import type {Task, TaskStatus} from './task';
+import {type Role, hasRole} from '../roles';
+import {optionalText, requiredText} from '../text';
+import {
+  OPEN_STATUSES,
+  TASK_STATUSES,
+  type Task,
+  type TaskStatus,
+  UNFINISHED_STATUSES,
+  assigneeField,
+  checklistField,
+  taskPhotosField,
+} from './task';
+
+export const seenVersionSchema = z.object({version: z.int().min(1).optional()});
+
+const command = <Action extends string>(action: Action) =>
+  seenVersionSchema.extend({
+    action: z.literal(action),
+    note: optionalText('Note', LIMITS.taskNote).optional(),
+  });
 
 export const rejectionSchema = z.object({
   note: requiredText('Reason', LIMITS.taskNote),
 });
-
-const seenVersion = z.object({version: z.int().min(1).optional()});
+export const commentSchema = z.object({
+  note: requiredText('Comment', LIMITS.taskNote),
+});
 
 export const taskCommandSchema = z.discriminatedUnion('action', [
-  seenVersion.extend({action: z.literal('accept')}),
-  seenVersion.extend({action: z.literal('reject'), ...rejectionSchema.shape}),
+  command('accept'),
+  command('reject').extend(rejectionSchema.shape),
+  command('done').extend({
+    proofKeys: taskPhotosField.default([]),
+    /** The steps that are ticked, for ticks that were made offline. */
+    checked: checklistField.optional(),
+  }),
+  command('approve'),
+  command('reopen'),
+  command('cancel'),
+  command('reassign').extend({assigneeId: assigneeField}),
+  command('handOver').extend({creatorId: idField}),
+  command('comment').extend(commentSchema.shape),
 ]);
 export type TaskCommand = z.infer<typeof taskCommandSchema>;
-export type TaskAction = TaskCommand['action'];
+
+/** Editing and ticking have routes of their own, but the same table decides who may. */
+export type TaskAction = TaskCommand['action'] | 'edit' | 'tick';
 
 interface Transition {
-  by: 'assignee' | 'creator';
+  by: readonly ('assignee' | 'creator' | 'superAdmin')[];
   from: readonly TaskStatus[];
-  to: TaskStatus;
+  /** Absent when the status stays. */
+  to?: TaskStatus;
 }
 
-/** Decides both the buttons that the app shows and what the server allows. The main step is first. */
+const NOT_YET_DONE = [...OPEN_STATUSES, 'rejected'] as const;
+
+/** Decides both the buttons that the app shows and what the server allows. Main steps come first. */
 export const TASK_TRANSITIONS: Record<TaskAction, Transition> = {
-  accept: {by: 'assignee', from: ['assigned'], to: 'accepted'},
-  reject: {by: 'assignee', from: ['assigned'], to: 'rejected'},
+  accept: {by: ['assignee'], from: ['assigned'], to: 'accepted'},
+  done: {by: ['assignee'], from: ['accepted'], to: 'done'},
+  approve: {by: ['creator'], from: ['done'], to: 'approved'},
+  reject: {by: ['assignee'], from: ['assigned'], to: 'rejected'},
+  reopen: {by: ['creator'], from: ['done'], to: 'accepted'},
+  reassign: {by: ['creator'], from: NOT_YET_DONE, to: 'assigned'},
+  edit: {by: ['creator'], from: NOT_YET_DONE},
+  cancel: {by: ['creator'], from: UNFINISHED_STATUSES, to: 'cancelled'},
+  handOver: {by: ['superAdmin'], from: UNFINISHED_STATUSES},
+  tick: {by: ['assignee'], from: ['accepted']},
+  comment: {by: ['assignee', 'creator'], from: TASK_STATUSES},
 };
 
 const TASK_ACTIONS = Object.keys(TASK_TRANSITIONS) as TaskAction[];
 
 type Standing = Pick<Task, 'status' | 'assigneeId' | 'creatorId'>;
+type Actor = {id: string; role: Role};
 
 /** Why this person cannot take the action now, or undefined when they can. */
-export function obstacleTo(
-  action: TaskAction,
-  task: Standing,
-  actor: {id: string},
-) {
+export function obstacleTo(action: TaskAction, task: Standing, actor: Actor) {
   const {by, from} = TASK_TRANSITIONS[action];
-  if (task[`${by}Id`] !== actor.id) return 'actor';
+  const hasPart = by.some(part =>
+    part === 'superAdmin'
+      ? hasRole(actor, part)
+      : task[`${part}Id`] === actor.id,
+  );
+  if (!hasPart) return 'actor';
   return from.includes(task.status) ? undefined : 'status';
 }
 
-export const allowedActions = (task: Standing, actor: {id: string}) =>
+export const allowedActions = (task: Standing, actor: Actor) =>
   TASK_ACTIONS.filter(action => !obstacleTo(action, task, actor));
-
-export const taskEventSchema = z.object({
-  id: z.string(),
-  taskId: z.string(),
-  actorId: z.string(),
-  action: z.enum(['create', ...TASK_ACTIONS]),
-  note: z.string().nullable(),
-  at: z.string(),
-});
-export type TaskEvent = z.infer<typeof taskEventSchema>;

@@ -6,7 +6,7 @@ import {
 } from '@staffroom/protocol';
 
 import {isoTime} from '../platform/clock';
-import {Refusal} from '../platform/refusal';
+import {invalidField} from '../platform/refusal';
 import type {MessageRow} from './tables';
 
 export type MessageExtras = Partial<
@@ -63,4 +63,4 @@ export function mentionsAmong(
 }
 
 export const emptyMessage = () =>
-  new Refusal('invalid', 'text: A message cannot be empty', {field: 'text'});
+  invalidField('text', 'A message cannot be empty');

@@ -1,7 +1,7 @@
 import {getActiveUsers} from '../accounts/users';
 import type {Change} from '../platform/database/store';
 import {newId} from '../platform/newId';
-import {Refusal} from '../platform/refusal';
+import {Refusal, invalidField} from '../platform/refusal';
 import {writeLine} from './lines';
 import {join} from './membership';
 
@@ -28,9 +28,7 @@ export async function startConversation(
       .executeTakeFirst();
     if (existing) return existing.id;
   } else if (!name) {
-    throw new Refusal('invalid', 'name: Group name is required', {
-      field: 'name',
-    });
+    throw invalidField('name', 'Group name is required');
   }
 
   await getActiveUsers(db, everyone, 'memberIds');

@@ -41,6 +41,23 @@ export async function attach({db}: Change, attachments: Attachment[]) {
     .execute();
 }
 
+/** Attaches photos to a record. Refuses unless each is the person's own upload. */
+export async function attachOwn(
+  change: Change,
+  userId: string,
+  keys: string[],
+  to: Omit<Attachment, 'key'> & {field: string},
+) {
+  const {field, kind, recordId} = to;
+  const photos = await findPhotos(change, keys);
+  if (keys.some(key => photos.get(key)?.uploaderId !== userId))
+    throw notOwnPhoto(field);
+  await attach(
+    change,
+    keys.map(key => ({key, kind, recordId})),
+  );
+}
+
 /** A photo that is then attached to nothing is gone at once, and its files soon after. */
 export async function detach(
   {db, now}: Change,

@@ -5,7 +5,7 @@ import {readFile} from 'node:fs/promises';
 import {SECOND} from '../platform/clock';
 import type {Feature, Platform} from '../platform/feature';
 import {createRateLimit} from '../platform/rateLimit';
-import {Refusal, notFound} from '../platform/refusal';
+import {Refusal, invalidField, notFound} from '../platform/refusal';
 import {canSeePhoto, findPhotos} from './attachments';
 import {photoPath} from './photoFiles';
 import {purgePhotos, storePhoto} from './photos';
@@ -16,9 +16,7 @@ const FORM_OVERHEAD_BYTES = 16 * 1024;
 const tooLarge = () =>
   new Refusal('too_large', PHOTO_TOO_LARGE, {field: 'file'});
 const noFile = () =>
-  new Refusal('invalid', 'file: Send one photo as the multipart field "file"', {
-    field: 'file',
-  });
+  invalidField('file', 'Send one photo as the multipart field "file"');
 
 /** Returns the path of a temporary file, which is removed after the reply. */
 async function receiveFile(request: FastifyRequest) {

@@ -1,4 +1,10 @@
 import type {FastifyBaseLogger} from 'fastify';
+import type {SelectQueryBuilder} from 'kysely';
+import {setImmediate as pause} from 'node:timers/promises';
+
+import type {Clock} from './clock';
+import type {Change, Store} from './database/store';
+import type {Db, Tables} from './database/tables';
 
 /**
  * Timed work. It finds what is due in stored rows and marks it done inside one `store.write`, so it
@@ -8,6 +14,28 @@ export interface Job {
   name: string;
   everyMs: number;
   run(): Promise<unknown>;
+}
+
+const ROWS_PER_CHANGE = 25;
+
+/**
+ * Hands the rows that are due to `settle`, which must leave them no longer due. They go a few to a
+ * change, so that chat gets its turn in between, and no lock is taken while there are none.
+ */
+export async function whenDue<Table extends keyof Tables, Row>(
+  {store, clock}: {store: Store; clock: Clock},
+  due: (db: Db, now: number) => SelectQueryBuilder<Tables, Table, Row>,
+  settle: (change: Change, rows: Row[]) => Promise<void>,
+) {
+  while (await due(store.db, clock.now()).limit(1).executeTakeFirst()) {
+    await store.write(async change => {
+      const rows = await due(change.db, change.now)
+        .limit(ROWS_PER_CHANGE)
+        .execute();
+      if (rows.length > 0) await settle(change, rows);
+    });
+    await pause();
+  }
 }
 
 export function startJobs(jobs: Job[], log: FastifyBaseLogger) {

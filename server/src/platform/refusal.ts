@@ -34,10 +34,11 @@ export function tooFast(what: string, retryAfterMs: number) {
 export function invalidInput({issues: [issue]}: z.ZodError) {
   const field = issue?.path.join('.');
   const message = issue?.message ?? 'Not valid';
-  return field
-    ? new Refusal('invalid', `${field}: ${message}`, {field})
-    : new Refusal('invalid', message);
+  return field ? invalidField(field, message) : new Refusal('invalid', message);
 }
+
+export const invalidField = (field: string, message: string) =>
+  new Refusal('invalid', `${field}: ${message}`, {field});
 
 export const serverFault = () =>
   new Refusal(

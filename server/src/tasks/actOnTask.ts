@@ -2,48 +2,152 @@ import {
   TASK_TRANSITIONS,
   type Task,
   type TaskCommand,
-  obstacleTo,
+  completionProblem,
+  hasRole,
+  withTicks,
 } from '@staffroom/protocol';
 
+import {getActiveUsers} from '../accounts/users';
+import {attachOwn} from '../media/attachments';
+import {isoTime} from '../platform/clock';
 import type {Change} from '../platform/database/store';
 import {Refusal} from '../platform/refusal';
-import {recordEvent} from './history';
-import {getTask, toTask} from './tasks';
+import {type Actor, recordEvent, tellOfTask} from './history';
+import {getTaskFor} from './permission';
+import {saveTask} from './tasks';
 
-const movedOn = (task: Task) =>
-  new Refusal('conflict', `This task has changed, and is now ${task.status}`, {
-    task,
+type CommandTo<Action> = Extract<TaskCommand, {action: Action}>;
+
+async function complete(
+  change: Change,
+  task: Task,
+  {proofKeys, checked}: CommandTo<'done'>,
+) {
+  const checklist = checked
+    ? withTicks(task.checklist, checked)
+    : task.checklist;
+  const problem = completionProblem({...task, checklist}, proofKeys.length);
+  if (problem)
+    throw new Refusal('refused', problem.message, {field: problem.field});
+  await attachOwn(change, task.assigneeId, proofKeys, {
+    kind: 'taskProof',
+    recordId: task.id,
+    field: 'proofKeys',
   });
+  return {proofKeys, checklist, doneAt: isoTime(change.now)};
+}
+
+async function reassign(
+  change: Change,
+  actor: Actor,
+  task: Task,
+  {assigneeId}: CommandTo<'reassign'>,
+) {
+  await getActiveUsers(change.db, [assigneeId], 'assigneeId');
+  if (assigneeId === task.assigneeId) return {};
+  await tellOfTask(
+    change,
+    [task.assigneeId],
+    task,
+    `${actor.displayName} gave your task to someone else`,
+    {actorId: actor.id},
+  );
+  return {assigneeId, checklist: withTicks(task.checklist, [])};
+}
+
+async function handOver(
+  change: Change,
+  actor: Actor,
+  task: Task,
+  {creatorId}: CommandTo<'handOver'>,
+) {
+  const [heir] = await getActiveUsers(change.db, [creatorId], 'creatorId');
+  if (!heir || !hasRole(heir, 'manager') || creatorId === task.creatorId) {
+    throw new Refusal('refused', 'Choose another manager', {
+      field: 'creatorId',
+    });
+  }
+  if (task.repeat)
+    await change.db
+      .updateTable('taskRepeats')
+      .set({creatorId})
+      .where('id', '=', task.repeat.id)
+      .execute();
+  const byActor = {actorId: actor.id};
+  await tellOfTask(
+    change,
+    [creatorId],
+    task,
+    `${actor.displayName} put you in charge of a task`,
+    byActor,
+  );
+  await tellOfTask(
+    change,
+    [task.creatorId],
+    task,
+    `${actor.displayName} handed your task to ${heir.displayName}`,
+    byActor,
+  );
+  return {creatorId};
+}
+
+/** Checks what the action needs beyond the table, and gives the fields that it changes. */
+async function effectOf(
+  change: Change,
+  actor: Actor,
+  task: Task,
+  command: TaskCommand,
+): Promise<Partial<Task>> {
+  switch (command.action) {
+    case 'reject':
+      return {rejectReason: command.note};
+    case 'done':
+      return complete(change, task, command);
+    case 'reopen':
+      return {proofKeys: [], doneAt: null};
+    case 'reassign':
+      return {
+        rejectReason: null,
+        ...(await reassign(change, actor, task, command)),
+      };
+    case 'handOver':
+      return handOver(change, actor, task, command);
+    default:
+      return {};
+  }
+}
 
 export async function actOnTask(
   change: Change,
-  actor: {id: string},
+  actor: Actor,
   taskId: string,
   command: TaskCommand,
 ) {
-  const {action, version} = command;
-  const {by, to} = TASK_TRANSITIONS[action];
-  const task = await getTask(change.db, taskId);
+  const {action, note} = command;
+  const before = await getTaskFor(change.db, actor, taskId, command);
+  const task = await saveTask(change, before, {
+    ...(await effectOf(change, actor, before, command)),
+    status: TASK_TRANSITIONS[action].to ?? before.status,
+    version: before.version + (action === 'comment' ? 0 : 1),
+  });
+  await recordEvent(change, actor, task, {
+    action,
+    note,
+    ...(action === 'done' && {proofKeys: task.proofKeys}),
+    ...(action === 'reassign' && {assigneeId: task.assigneeId}),
+    ...(action === 'handOver' && {creatorId: task.creatorId}),
+  });
+  return task;
+}
 
-  // The version comes first: someone whose task was passed on needs to see that, not a refusal.
-  if (version !== undefined && version !== task.version) throw movedOn(task);
-  const obstacle = obstacleTo(action, task, actor);
-  if (obstacle === 'actor')
-    throw new Refusal('refused', `Only the task’s ${by} can ${action} it`);
-  if (obstacle === 'status') throw movedOn(task);
-
-  const note = 'note' in command ? command.note : null;
-  const row = await change.db
-    .updateTable('tasks')
-    .set({
-      status: to,
-      rejectReason: to === 'rejected' ? note : null,
-      updatedAt: change.now,
-      version: task.version + 1,
-    })
-    .where('id', '=', taskId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await recordEvent(change, {taskId, actorId: actor.id, action, note});
-  return toTask(row);
+export async function tickSteps(
+  change: Change,
+  actor: Actor,
+  taskId: string,
+  checked: string[],
+) {
+  const task = await getTaskFor(change.db, actor, taskId, {action: 'tick'});
+  return saveTask(change, task, {
+    checklist: withTicks(task.checklist, checked),
+  });
 }

@@ -1,4 +1,9 @@
-import type {TaskEvent, TaskPriority, TaskStatus} from '@staffroom/protocol';
+import type {
+  RepeatRhythm,
+  TaskEvent,
+  TaskPriority,
+  TaskStatus,
+} from '@staffroom/protocol';
 
 import type {Flag} from '../platform/database/tables';
 
@@ -13,8 +18,18 @@ export interface TaskRow {
   proofRequired: Flag;
   status: TaskStatus;
   rejectReason: string | null;
-  /** A JSON list. */
+  /** This and the next two are JSON lists. */
   proofKeys: string;
+  referenceKeys: string;
+  checklist: string;
+  repeatId: string | null;
+  repeatRhythm: RepeatRhythm | null;
+  doneAt: number | null;
+  /** Null once its moment has been dealt with. */
+  remindAt: number | null;
+  /** Sorts a list, rising: the due time while it is open, and otherwise the last change, negated. */
+  position: number;
+  searchText: string;
   createdAt: number;
   updatedAt: number;
   /** Counts this task's own changes, from 1. */
@@ -28,12 +43,25 @@ export interface TaskEventRow {
   actorId: string;
   action: TaskEvent['action'];
   note: string | null;
+  /** JSON: the fields that only some actions have. */
+  particulars: string;
   at: number;
+}
+
+export interface TaskRepeatRow {
+  id: string;
+  creatorId: string;
+  assigneeId: string;
+  rhythm: RepeatRhythm;
+  /** JSON: the first task's details. Its due time anchors the schedule. */
+  details: string;
+  latestDueAt: number;
 }
 
 declare module '../platform/database/tables' {
   interface Tables {
     tasks: TaskRow;
     taskEvents: TaskEventRow;
+    taskRepeats: TaskRepeatRow;
   }
 }

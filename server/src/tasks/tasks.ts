@@ -1,18 +1,60 @@
-import type {Task} from '@staffroom/protocol';
+import {
+  OPEN_STATUSES,
+  type Task,
+  dueDateProblem,
+  foldText,
+} from '@staffroom/protocol';
 
-import {isoTime} from '../platform/clock';
-import type {Db} from '../platform/database/tables';
-import {notFound} from '../platform/refusal';
+import {HOUR, isoTime} from '../platform/clock';
+import type {Change} from '../platform/database/store';
+import {type Db, flag} from '../platform/database/tables';
+import {invalidField, notFound} from '../platform/refusal';
 import type {TaskRow} from './tables';
 
 export const toTask = (row: TaskRow): Task => ({
-  ...row,
+  id: row.id,
+  title: row.title,
+  description: row.description,
+  creatorId: row.creatorId,
+  assigneeId: row.assigneeId,
+  priority: row.priority,
   dueAt: isoTime(row.dueAt),
   proofRequired: row.proofRequired === 1,
+  status: row.status,
+  rejectReason: row.rejectReason,
   proofKeys: JSON.parse(row.proofKeys) as string[],
+  referenceKeys: JSON.parse(row.referenceKeys) as string[],
+  checklist: JSON.parse(row.checklist) as Task['checklist'],
+  repeat:
+    row.repeatId && row.repeatRhythm
+      ? {id: row.repeatId, rhythm: row.repeatRhythm}
+      : null,
+  doneAt: row.doneAt === null ? null : isoTime(row.doneAt),
   createdAt: isoTime(row.createdAt),
   updatedAt: isoTime(row.updatedAt),
+  version: row.version,
 });
+
+export function toTaskRow({repeat, ...task}: Task, now: number): TaskRow {
+  const dueAt = Date.parse(task.dueAt);
+  return {
+    ...task,
+    dueAt,
+    proofRequired: flag(task.proofRequired),
+    proofKeys: JSON.stringify(task.proofKeys),
+    referenceKeys: JSON.stringify(task.referenceKeys),
+    checklist: JSON.stringify(task.checklist),
+    repeatId: repeat?.id ?? null,
+    repeatRhythm: repeat?.rhythm ?? null,
+    doneAt: task.doneAt === null ? null : Date.parse(task.doneAt),
+    // Work that is due within the hour has just been announced, and needs no reminder on top.
+    remindAt: dueAt - HOUR > now ? dueAt - HOUR : null,
+    position: OPEN_STATUSES.includes(task.status) ? dueAt : -now,
+    searchText: foldText(`${task.title}\n${task.description}`),
+    createdAt: Date.parse(task.createdAt),
+    updatedAt: now,
+  };
+}
 
 export async function getTask(db: Db, id: string) {
   const row = await db
@@ -22,4 +64,42 @@ export async function getTask(db: Db, id: string) {
     .executeTakeFirst();
   if (!row) throw notFound('task');
   return toTask(row);
+}
+
+export async function saveTask(
+  change: Change,
+  before: Task,
+  fields: Partial<Task>,
+) {
+  const row = toTaskRow({...before, ...fields}, change.now);
+  // While the date stands, a reminder that is about to go must neither be lost nor go again.
+  const remindAt =
+    row.dueAt === Date.parse(before.dueAt) ? undefined : row.remindAt;
+  await change.db
+    .updateTable('tasks')
+    .set({...row, id: undefined, remindAt})
+    .where('id', '=', row.id)
+    .execute();
+  const task = toTask(row);
+  tellLists(change, [before, task]);
+  return task;
+}
+
+/** Has the apps that show these tasks read them again. */
+export function tellLists(
+  change: Change,
+  tasks: Pick<Task, 'id' | 'creatorId' | 'assigneeId'>[],
+) {
+  const [id, anotherId] = new Set(tasks.map(task => task.id));
+  const about = anotherId ? {} : {id};
+  const parties = new Set(
+    tasks.flatMap(task => [task.creatorId, task.assigneeId]),
+  );
+  change.send('everyone', {type: 'changed', topic: 'tasks', ...about});
+  change.send([...parties], {type: 'changed', topic: 'myTasks', ...about});
+}
+
+export function checkDueDate({now}: Change, dueAt: string) {
+  const problem = dueDateProblem(dueAt, now);
+  if (problem) throw invalidField('dueAt', problem);
 }

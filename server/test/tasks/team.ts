@@ -5,8 +5,8 @@ import {startCompany} from '../support/company';
 export const HOUR = 3_600_000;
 
 /** Mia manages Ana and Ben. Unless told otherwise, she gives Ana a task that is due tomorrow. */
-export async function startTeam() {
-  const company = await startCompany();
+export async function startTeam(startAt = '2031-01-13T10:00:00Z') {
+  const company = await startCompany({TIME_ZONE: 'Europe/London'}, {startAt});
   const mia = await company.hire('Mia', {role: 'manager'});
   const [ana, ben] = await company.hireAll('Ana', 'Ben');
   const start = company.clock.now();
@@ -32,6 +32,23 @@ export async function startTeam() {
     read: ({id}) => ben.call(taskEndpoints.get, {params: {id}}),
     history: ({id}, query = {}) =>
       ben.call(taskEndpoints.history, {params: {id}, query}),
+    edit: ({id}, body, person = mia) =>
+      person.attempt(taskEndpoints.edit, {params: {id}, body}),
+    /** Starts listening for someone's notifications. Each call gives those since the last, by catch-up. */
+    async inboxOf(person) {
+      let {cursor} = await person.catchUp();
+      return async () => {
+        const caughtUp = await person.catchUp(cursor);
+        cursor = caughtUp.cursor;
+        return caughtUp.frames
+          .filter(frame => frame.type === 'notification')
+          .map(({title, body}) => `${title} | ${body}`);
+      };
+    },
+    async moveClockTo(time) {
+      company.clock.set(time);
+      await company.runJobs();
+    },
     list: (person, query = {}) => person.call(taskEndpoints.list, {query}),
   };
 }

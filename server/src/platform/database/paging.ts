@@ -1,7 +1,7 @@
 import type {Page} from '@staffroom/protocol';
 import type {z} from 'zod';
 
-import {Refusal} from '../refusal';
+import {invalidField} from '../refusal';
 
 /** Turns up to `limit + 1` rows into a page. The extra row only shows that there is another. */
 export function toPage<Row, Item>(
@@ -28,8 +28,6 @@ export function decodeSortKey<Key>(cursor: string, shape: z.ZodType<Key>) {
       .replaceAll('\\u0000', '');
     return shape.parse(JSON.parse(json));
   } catch {
-    throw new Refusal('invalid', 'cursor: Not a cursor of this list', {
-      field: 'cursor',
-    });
+    throw invalidField('cursor', 'Not a cursor of this list');
   }
 }

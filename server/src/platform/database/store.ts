@@ -1,4 +1,5 @@
 import type {ServerFrame} from '@staffroom/protocol';
+import type {Compilable} from 'kysely';
 
 import type {Clock} from '../clock';
 import type {Audience, LiveEvent} from '../live/delivery';
@@ -73,6 +74,8 @@ export function createStore(engine: Engine, clock: Clock) {
   return {
     /** For reads outside a change. */
     db: engine.db,
+    read: async <Row>(query: Compilable<Row>) =>
+      (await engine.db.executeQuery(query.compile())).rows,
     readSlowly: engine.readSlowly,
 
     /** Resolves once the change is on disk. It holds up every other writer, so it must not wait on anything but the database. */

@@ -2,6 +2,7 @@ import {accounts} from './accounts';
 import {chat} from './chat';
 import {media} from './media';
 import type {Migration} from './migration';
+import {notifications} from './notifications';
 import {platform} from './platform';
 import {tasks} from './tasks';
 
@@ -11,5 +12,6 @@ export const migrations: Record<string, Migration> = {
   '002-accounts': accounts,
   '003-chat': chat,
   '004-media': media,
-  '005-tasks': tasks,
+  '005-notifications': notifications,
+  '006-tasks': tasks,
 };

@@ -1,0 +1,117 @@
+import {type TaskDetails, type TaskRepeat, hasRole} from '@staffroom/protocol';
+
+import {getUser} from '../accounts/users';
+import {isoTime} from '../platform/clock';
+import {toPage} from '../platform/database/paging';
+import type {Change} from '../platform/database/store';
+import type {Db} from '../platform/database/tables';
+import {Refusal} from '../platform/refusal';
+import {addTask} from './assignTasks';
+import type {Actor} from './history';
+import {detachReferences} from './referencePhotos';
+import {nextInSeries} from './schedule';
+import type {TaskRepeatRow} from './tables';
+import {tellLists} from './tasks';
+
+const detailsOf = (row: TaskRepeatRow) =>
+  JSON.parse(row.details) as TaskDetails;
+
+function toRepeat(row: TaskRepeatRow): TaskRepeat {
+  const {id, creatorId, assigneeId, rhythm} = row;
+  return {
+    id,
+    creatorId,
+    assigneeId,
+    rhythm,
+    title: detailsOf(row).title,
+    latestDueAt: isoTime(row.latestDueAt),
+  };
+}
+
+export async function listRepeats(
+  db: Db,
+  actor: Actor,
+  {cursor = '', limit}: {cursor?: string; limit: number},
+) {
+  const rows = await db
+    .selectFrom('taskRepeats')
+    .selectAll()
+    .$if(!hasRole(actor, 'superAdmin'), query =>
+      query.where('creatorId', '=', actor.id),
+    )
+    .where('id', '>', cursor.replaceAll('\0', ''))
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, toRepeat, row => row.id);
+}
+
+export async function endRepeat(change: Change, row: TaskRepeatRow) {
+  const {db} = change;
+  await db.deleteFrom('taskRepeats').where('id', '=', row.id).execute();
+  await detachReferences(change, detailsOf(row).referenceKeys, {
+    kind: 'taskRepeat',
+    recordId: row.id,
+  });
+  const tasks = await db
+    .updateTable('tasks')
+    .set({repeatId: null, repeatRhythm: null, updatedAt: change.now})
+    .where('repeatId', '=', row.id)
+    .returning(['id', 'creatorId', 'assigneeId'])
+    .execute();
+  tellLists(change, tasks);
+}
+
+/** Stopping one that has already stopped succeeds. */
+export async function stopRepeat(change: Change, actor: Actor, id: string) {
+  const row = await change.db
+    .selectFrom('taskRepeats')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) return;
+  if (row.creatorId !== actor.id && !hasRole(actor, 'superAdmin')) {
+    throw new Refusal(
+      'refused',
+      'Only its creator or a super admin can stop a repeat',
+    );
+  }
+  await endRepeat(change, row);
+}
+
+export const repeatsDue = (db: Db, now: number) =>
+  db.selectFrom('taskRepeats').selectAll().where('latestDueAt', '<=', now);
+
+/** Times that passed while the server was off are skipped, so that nobody returns to a pile. */
+export async function continueRepeats(
+  change: Change,
+  rows: TaskRepeatRow[],
+  timeZone: string,
+) {
+  const tasks = [];
+  for (const row of rows) {
+    const {id, rhythm, assigneeId} = row;
+    const details = detailsOf(row);
+    const latestDueAt = nextInSeries(
+      Date.parse(details.dueAt),
+      rhythm,
+      change.now,
+      timeZone,
+    );
+    await change.db
+      .updateTable('taskRepeats')
+      .set({latestDueAt})
+      .where('id', '=', id)
+      .execute();
+    const creator = await getUser(change.db, row.creatorId);
+    tasks.push(
+      await addTask(
+        change,
+        creator,
+        {...details, dueAt: isoTime(latestDueAt)},
+        {assigneeId, repeat: {id, rhythm}},
+      ),
+    );
+  }
+  tellLists(change, tasks);
+}
