@@ -11,6 +11,7 @@ import {type Config, StartError} from './platform/config';
 import {openDatabase} from './platform/database/open';
 import {createStore} from './platform/database/store';
 import type {FrameHandlers, Platform} from './platform/feature';
+import {closeHttp} from './platform/http/closeHttp';
 import {createHttp} from './platform/http/createHttp';
 import {createRoutes} from './platform/http/routes';
 import {serveWebApp} from './platform/http/webApp';
@@ -96,7 +97,7 @@ export async function startServer(
   /** Lets requests and writes that are under way finish first. */
   async function close() {
     closeSockets();
-    await Promise.all([http.close(), jobs.stop()]);
+    await Promise.all([closeHttp(http), jobs.stop()]);
     await store.close();
     mailer.close();
   }

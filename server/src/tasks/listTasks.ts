@@ -42,16 +42,14 @@ export const needsReassigning = sql<boolean>`(
 
 function sectionsAt(now: number, dayEnd: number): Section[] {
   const bounds = [FIRST, now, Math.max(now, dayEnd), LAST];
-  const open = bounds
-    .slice(1)
-    .flatMap((before, index) =>
-      TASK_PRIORITIES.toReversed().map(priority => ({
-        statuses: OPEN_STATUSES,
-        priorities: [priority],
-        from: bounds[index] ?? FIRST,
-        before,
-      })),
-    );
+  const open = bounds.slice(1).flatMap((before, index) =>
+    TASK_PRIORITIES.toReversed().map(priority => ({
+      statuses: OPEN_STATUSES,
+      priorities: [priority],
+      from: bounds[index] ?? FIRST,
+      before,
+    })),
+  );
   const others = (
     [['done'], ['rejected'], ['approved', 'cancelled']] as const
   ).map(statuses => ({
