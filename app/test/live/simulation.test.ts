@@ -41,11 +41,28 @@ async function serverCopy(person: any, id: string) {
   return {chat: items.find(chat => chat.id === id), messages};
 }
 
-const expectedView = ({
-  chat,
-  messages,
-}: Awaited<ReturnType<typeof serverCopy>>) => ({
-  members: chat.members,
+/** A device is told its own read mark, and how far each member has read its owner's messages. */
+const marksKnownTo = (viewerId, members, messages) =>
+  members?.map(({lastReadMessageId, readAt, ...member}) =>
+    member.userId === viewerId
+      ? {...member, lastReadMessageId, readAt}
+      : {
+          ...member,
+          hasRead: messages
+            .filter(
+              ({id, senderId}) =>
+                senderId === viewerId &&
+                Number(id) <= Number(lastReadMessageId),
+            )
+            .map(({id}) => id),
+        },
+  );
+
+const expectedView = (
+  viewerId: string,
+  {chat, messages}: Awaited<ReturnType<typeof serverCopy>>,
+) => ({
+  members: marksKnownTo(viewerId, chat.members, messages),
   unreadCount: chat.unreadCount,
   isMentioned: chat.unreadMentionIds.length > 0,
   messages: messages.map(message => ({
@@ -63,7 +80,11 @@ async function viewOn(device: Device, chatId: string) {
   while (selectHasOlder(device.state(), chatId))
     await device.live.loadOlder(chatId);
   return {
-    members: summary?.conversation.members,
+    members: marksKnownTo(
+      device.state().chat.viewerId,
+      summary?.conversation.members,
+      device.entries(chatId),
+    ),
     unreadCount: summary?.unreadCount,
     isMentioned: summary?.isMentioned,
     messages: device
@@ -136,7 +157,7 @@ test.each(seeds)(
     }
     for (const {person, device, chatIds} of users) {
       for (const id of chatIds) {
-        const expected = expectedView(await serverCopy(person, id));
+        const expected = expectedView(person.id, await serverCopy(person, id));
         await expect
           .poll(() => (passTime(device), viewOn(device, id)))
           .toEqual(expected);

@@ -26,21 +26,36 @@ export const toReadUpdate = (row: MarkColumns): ServerFrame => ({
   at: isoTime(row.readAt ?? 0),
 });
 
+// Past this many newly read messages it is cheaper to tell every member than to find their senders.
+const SENDERS_SOUGHT = 200;
+
+/** Moves the marks that go forwards, and gives the sender of each message that they pass. */
 async function advance(change: Change, marks: ReadMark[]) {
   if (marks.length === 0) return [];
   const values = marks.map(
     mark =>
       sql`(${mark.conversationId}, ${mark.userId}, cast(${Number(mark.lastReadMessageId)} as bigint), cast(${change.nextVersion()} as bigint))`,
   );
-  const {rows} = await sql<MarkColumns>`
-    with "marks" ("chat", "reader", "message", "markVersion") as (values ${sql.join(values)})
+  const withMarks = sql`with "marks" ("chat", "reader", "message", "markVersion") as (values ${sql.join(values)})`;
+  const goesForwards = sql`"members"."conversationId" = "chat" and "userId" = "reader" and "lastReadId" < "message"`;
+
+  const {rows} = await sql<
+    Omit<MarkColumns, 'readAt'> & {senders: string}
+  >`${withMarks}
+    select "conversationId", "userId", "message" as "lastReadId", (
+      select string_agg("senderId", ' ') from (
+        select "senderId" from "messages"
+        where "conversationId" = "chat" and "id" > "lastReadId" and "id" <= "message"
+        limit ${sql.lit(SENDERS_SOUGHT)}) as "passed") as "senders"
+    from "marks" cross join "members" where ${goesForwards}`.execute(change.db);
+  await sql`${withMarks}
     update "members" set "lastReadId" = "message", "readVersion" = "markVersion", "readAt" = ${change.now}
-    from "marks"
-    where "conversationId" = "chat" and "userId" = "reader" and "lastReadId" < "message"
-    returning "conversationId", "userId", "lastReadId", "readAt"`.execute(
-    change.db,
-  );
-  return rows;
+    from "marks" where ${goesForwards}`.execute(change.db);
+  return rows.map(row => ({
+    ...row,
+    readAt: change.now,
+    senderIds: row.senders.split(' '),
+  }));
 }
 
 /** Advances a batch of marks with a fixed number of statements. One that would go back is ignored. */
@@ -70,7 +85,16 @@ export async function markRead(change: Change, marks: ReadMark[]) {
   });
 
   for (const row of await advance(change, [...furthest.values()])) {
-    change.send(members.get(row.conversationId) ?? [], toReadUpdate(row));
+    const {userId, senderIds} = row;
+    // Only a sender is shown who has read. Telling all would cost a group of 100 10,000 frames a message.
+    const isConcerned = (id: string) =>
+      id === userId ||
+      senderIds.length === SENDERS_SOUGHT ||
+      senderIds.includes(id);
+    change.send(
+      members.get(row.conversationId)?.filter(isConcerned) ?? [],
+      toReadUpdate(row),
+    );
   }
   return results;
 }

@@ -204,3 +204,18 @@ test('history pages forwards from a message too', async () => {
   });
   expect(page).toEqual({items: [sent[2], sent[1]], next: sent[2].id});
 });
+
+test('a read mark is told live to the reader and to the senders of what it passes', async () => {
+  const {id, ana, ben, cy} = await startGroup();
+  await read(ben, await cy.socket.say(id, 'First'));
+  const second = await ana.socket.say(id, 'Second');
+  await read(ben, second);
+
+  for (const {socket} of [ana, ben])
+    await socket.next(
+      'read.update',
+      frame => frame.lastReadMessageId === second.id,
+    );
+  await cy.socket.ping();
+  expect(cy.socket.ofType('read.update')).toHaveLength(1);
+});
