@@ -1,28 +1,73 @@
 import {
+  type DayQuery,
+  type InputOf,
   type Page,
   type Task,
+  type TaskBatch,
   type TaskCommand,
+  type TaskCounts,
   type TaskEvent,
   type TaskFilter,
-  type TaskInput,
-  type TaskPage,
+  type TaskRepeat,
+  type Workload,
   taskConflictSchema,
   taskEndpoints,
 } from '@staffroom/protocol';
-import {failureOf} from 'src/apis/ApiError';
+import {startOfToday, startOfTomorrow} from 'date-fns';
+import {type Failure, failureOf} from 'src/apis/ApiError';
 
 import {api, byCursor, call} from './api';
+import {searchApi} from './searchApi';
 import type {RootState} from './store';
 
+export type TaskEdit = InputOf<typeof taskEndpoints.edit>['body'];
+
+// Read as each request leaves. In the cache key it would empty every list at midnight.
+const phonesDay = (): DayQuery => ({
+  dayStartsAt: startOfToday().toISOString(),
+  dayEndsAt: startOfTomorrow().toISOString(),
+});
+
+const taskPages = {
+  infiniteQueryOptions: byCursor,
+  query: (page: {queryArg: TaskFilter; pageParam: string | null}) =>
+    call(taskEndpoints.list, {
+      query: {
+        ...page.queryArg,
+        ...phonesDay(),
+        cursor: page.pageParam ?? undefined,
+      },
+    }),
+};
+
+/** A conflict also proves that what the phone holds is out of date. */
+const afterChange = (_: unknown, error?: Failure) =>
+  !error || error.code === 'conflict' ? (['tasks', 'myTasks'] as const) : [];
+
+/** What is about everybody's tasks has no tag: it follows them only while it is in view. */
 export const tasksApi = api.injectEndpoints({
   endpoints: build => ({
-    tasks: build.infiniteQuery<TaskPage, TaskFilter, string | null>({
+    /** A whole view. With any filter, use `taskSearchApi`. */
+    tasks: build.infiniteQuery<
+      Page<Task>,
+      Pick<TaskFilter, 'view'>,
+      string | null
+    >({
+      ...taskPages,
+      providesTags: (_, __, {view}) => (view === 'team' ? [] : ['myTasks']),
+    }),
+    taskCounts: build.query<TaskCounts, void>({
+      query: () => call(taskEndpoints.counts, {query: phonesDay()}),
+      providesTags: ['myTasks'],
+    }),
+    taskOverview: build.query<Page<Workload>, void>({
+      query: () => call(taskEndpoints.overview, {}),
+    }),
+    taskRepeats: build.infiniteQuery<Page<TaskRepeat>, void, string | null>({
       infiniteQueryOptions: byCursor,
-      query: ({queryArg, pageParam}) =>
-        call(taskEndpoints.list, {
-          query: {...queryArg, cursor: pageParam ?? undefined},
-        }),
-      providesTags: ['tasks'],
+      query: ({pageParam}) =>
+        call(taskEndpoints.repeats, {query: {cursor: pageParam ?? undefined}}),
+      providesTags: ['myTasks'],
     }),
     task: build.query<Task, string>({
       query: id => call(taskEndpoints.get, {params: {id}}),
@@ -37,9 +82,23 @@ export const tasksApi = api.injectEndpoints({
         }),
       providesTags: ['tasks'],
     }),
-    createTask: build.mutation<Task, {input: TaskInput; key: string}>({
-      query: ({input, key}) => call(taskEndpoints.create, {body: input}, key),
-      invalidatesTags: task => (task ? ['tasks'] : []),
+    createTasks: build.mutation<
+      {items: Task[]},
+      {input: TaskBatch; key: string}
+    >({
+      query: ({input, key}) =>
+        call(taskEndpoints.createMany, {body: input}, key),
+      invalidatesTags: afterChange,
+    }),
+    editTask: build.mutation<Task, {id: string; edit: TaskEdit; key: string}>({
+      query: ({id, edit, key}) =>
+        call(taskEndpoints.edit, {params: {id}, body: edit}, key),
+      invalidatesTags: afterChange,
+    }),
+    tickTask: build.mutation<Task, {id: string; checked: string[]}>({
+      query: ({id, checked}) =>
+        call(taskEndpoints.tick, {params: {id}, body: {checked}}),
+      invalidatesTags: afterChange,
     }),
     actOnTask: build.mutation<
       Task,
@@ -47,10 +106,21 @@ export const tasksApi = api.injectEndpoints({
     >({
       query: ({id, command, key}) =>
         call(taskEndpoints.act, {params: {id}, body: command}, key),
-      // Invalidating drops the copies that are not on screen, so a lost connection must not.
-      invalidatesTags: (task, error) =>
-        task || error?.code === 'conflict' ? ['tasks'] : [],
+      invalidatesTags: afterChange,
     }),
+    stopRepeat: build.mutation<unknown, string>({
+      query: id => call(taskEndpoints.stopRepeat, {params: {id}}),
+      invalidatesTags: afterChange,
+    }),
+  }),
+});
+
+/** Never stored, and forgotten once off the screen, so that searches cannot crowd out own tasks. */
+export const taskSearchApi = searchApi.injectEndpoints({
+  endpoints: build => ({
+    matchingTasks: build.infiniteQuery<Page<Task>, TaskFilter, string | null>(
+      taskPages,
+    ),
   }),
 });
 
@@ -63,16 +133,28 @@ export const storeTask = (task: Task) =>
 export const taskInConflict = (error: unknown) =>
   taskConflictSchema.safeParse(failureOf(error).body).data?.task;
 
+// A tick or a comment leaves the version as it was.
+const isNewer = (task: Task, than: Task) =>
+  task.version === than.version
+    ? task.updatedAt > than.updatedAt
+    : task.version > than.version;
+
 /** The newest copy held, so that a task seen only in a list opens at once, and offline. */
 export function selectTask(state: RootState, id: string) {
-  const {endpoints, util} = tasksApi;
-  return util
+  const views = tasksApi.util
     .selectCachedArgsForQuery(state, 'tasks')
-    .flatMap(filter => endpoints.tasks.select(filter)(state).data?.pages ?? [])
+    .map(view => tasksApi.endpoints.tasks.select(view)(state).data);
+  const searches = taskSearchApi.util
+    .selectCachedArgsForQuery(state, 'matchingTasks')
+    .map(
+      filter =>
+        taskSearchApi.endpoints.matchingTasks.select(filter)(state).data,
+    );
+  return [...views, ...searches]
+    .flatMap(list => list?.pages ?? [])
     .flatMap(page => page.items.filter(task => task.id === id))
     .reduce(
-      (newest, task) =>
-        newest && newest.version >= task.version ? newest : task,
-      endpoints.task.select(id)(state).data,
+      (newest, task) => (newest && !isNewer(task, newest) ? newest : task),
+      tasksApi.endpoints.task.select(id)(state).data,
     );
 }

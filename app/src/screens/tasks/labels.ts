@@ -1,13 +1,14 @@
 import {
+  type RepeatRhythm,
   type Task,
   type TaskEvent,
   type TaskPriority,
   type TaskStatus,
   isOverdue,
+  wasOnTime,
 } from '@staffroom/protocol';
-import {differenceInCalendarDays, format, isSameYear} from 'date-fns';
-import {failureOf} from 'src/apis/ApiError';
 import type {IconName} from 'src/components/text/Icon';
+import {momentLabel} from 'src/helpers/momentLabel';
 import type {Tone} from 'src/theme';
 
 type Look = {label: string; tone: Tone; icon: IconName};
@@ -32,7 +33,31 @@ export const EVENT_PHRASES: Record<TaskEvent['action'], string> = {
   create: 'assigned the task',
   accept: 'accepted it',
   reject: 'rejected it',
+  done: 'marked it done',
+  approve: 'approved it',
+  reopen: 'reopened it',
+  cancel: 'cancelled it',
+  reassign: 'reassigned it',
+  handOver: 'handed it over',
+  edit: 'edited it',
+  comment: 'commented',
 };
+
+export const RHYTHM_LOOKS: Record<RepeatRhythm, Look> = {
+  daily: {label: 'Daily', tone: 'neutral', icon: 'repeat'},
+  weekdays: {label: 'Weekdays', tone: 'neutral', icon: 'repeat'},
+  weekly: {label: 'Weekly', tone: 'neutral', icon: 'repeat'},
+  monthly: {label: 'Monthly', tone: 'neutral', icon: 'repeat'},
+};
+
+/** Undefined until the task is done. */
+export function punctualityLook(task: Task): Look | undefined {
+  const onTime = wasOnTime(task);
+  if (onTime === undefined) return undefined;
+  return onTime
+    ? {label: 'On time', tone: 'success', icon: 'clock-check-outline'}
+    : {label: 'Late', tone: 'danger', icon: 'clock-alert-outline'};
+}
 
 /** For the moment before a person's record has reached this phone. */
 export const UNKNOWN_PERSON = 'A colleague';
@@ -41,29 +66,6 @@ export const optionsOf = <Value extends string>(
   values: readonly Value[],
   looks: Record<Value, Look>,
 ) => values.map(value => ({value, label: looks[value].label}));
-
-const NEAR_DAYS: Record<number, string> = {
-  [-1]: 'Yesterday',
-  0: 'Today',
-  1: 'Tomorrow',
-};
-
-/** "Tomorrow, 5:00 PM", by the phone's own day. */
-export function momentLabel(time: string, now: number) {
-  const day =
-    NEAR_DAYS[differenceInCalendarDays(time, now)] ??
-    format(time, isSameYear(time, now) ? 'EEE d MMM' : 'd MMM yyyy');
-  return `${day}, ${format(time, 'p')}`;
-}
-
-export const NEEDS_CONNECTION = 'Needs connection';
-
-export function problemLabel(error: unknown) {
-  const {code, message} = failureOf(error);
-  return code === 'offline'
-    ? `${NEEDS_CONNECTION}. Try again when you are back online.`
-    : message;
-}
 
 export const dueLabel = (task: Task, now: number) =>
   `${isOverdue(task, now) ? 'Overdue · ' : ''}${momentLabel(task.dueAt, now)}`;

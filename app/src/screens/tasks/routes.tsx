@@ -8,7 +8,15 @@ import {useAwaitingCount} from './hooks/useAwaitingCount';
 declare module 'src/navigation/types' {
   interface ScreenParams {
     TaskDetail: {taskId: string};
-    TaskEditor: undefined;
+    /** Edits `taskId`, copies `copyOf`, or starts from a chat message. With none, a blank task. */
+    TaskEditor:
+      | {
+          taskId?: string;
+          copyOf?: string;
+          conversationId?: string;
+          messageId?: string;
+        }
+      | undefined;
   }
 }
 

@@ -4,12 +4,12 @@ import {Button} from 'src/components/buttons/Button';
 import {Banner} from 'src/components/feedback/Banner';
 import {ScreenFooter} from 'src/components/layout/ScreenFooter';
 import {useSheet} from 'src/contexts/SheetContext';
+import {NEEDS_CONNECTION} from 'src/helpers/problemLabel';
 import {useMe} from 'src/hooks/account/useMe';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import {useLeaveGuard} from 'src/hooks/ui/useLeaveGuard';
 
 import {useTaskCommand} from '../hooks/useTaskCommand';
-import {NEEDS_CONNECTION} from '../labels';
 import {RejectForm} from './RejectForm';
 
 type Props = {task: Task};

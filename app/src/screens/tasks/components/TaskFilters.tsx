@@ -20,13 +20,13 @@ export function TaskFilters({filter, onChange}: Props) {
       <FilterPill
         label="Status"
         options={optionsOf(TASK_STATUSES, STATUS_LOOKS)}
-        value={filter.status}
+        value={TASK_STATUSES.find(status => status === filter.status)}
         onChange={status => onChange({status})}
       />
       <FilterPill
         label="Priority"
         options={optionsOf(TASK_PRIORITIES, PRIORITY_LOOKS)}
-        value={filter.priority}
+        value={filter.priority || undefined}
         onChange={priority => onChange({priority})}
       />
     </View>

@@ -5,12 +5,13 @@ import {Banner} from 'src/components/feedback/Banner';
 import {Spinner} from 'src/components/feedback/Spinner';
 import {Avatar} from 'src/components/people/Avatar';
 import {Text} from 'src/components/text/Text';
+import {momentLabel} from 'src/helpers/momentLabel';
 import {usePerson} from 'src/hooks/people/usePerson';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import {tasksApi} from 'src/redux/tasksApi';
 import {colors, radii, spacing} from 'src/theme';
 
-import {EVENT_PHRASES, UNKNOWN_PERSON, momentLabel} from '../labels';
+import {EVENT_PHRASES, UNKNOWN_PERSON} from '../labels';
 
 type Props = {taskId: string; now: number};
 

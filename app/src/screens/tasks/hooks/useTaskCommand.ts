@@ -2,11 +2,12 @@ import type {TaskCommand} from '@staffroom/protocol';
 import {useState} from 'react';
 import {failureOf} from 'src/apis/ApiError';
 import {useToast} from 'src/contexts/ToastContext';
+import {problemLabel} from 'src/helpers/problemLabel';
 import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
 import {useAppDispatch} from 'src/redux/hooks';
 import {storeTask, taskInConflict, tasksApi} from 'src/redux/tasksApi';
 
-import {STATUS_LOOKS, problemLabel} from '../labels';
+import {STATUS_LOOKS} from '../labels';
 
 export function useTaskCommand(id: string) {
   const dispatch = useAppDispatch();

@@ -3,12 +3,11 @@ import {type Task, dueDateProblem, taskInputSchema} from '@staffroom/protocol';
 import {setHours, startOfTomorrow} from 'date-fns';
 import {useForm} from 'react-hook-form';
 import {failureOf} from 'src/apis/ApiError';
+import {problemLabel} from 'src/helpers/problemLabel';
 import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
 import {useLeaveGuard} from 'src/hooks/ui/useLeaveGuard';
 import {useAppDispatch} from 'src/redux/hooks';
 import {storeTask, tasksApi} from 'src/redux/tasksApi';
-
-import {problemLabel} from '../labels';
 
 const END_OF_WORKDAY = 17;
 
@@ -22,7 +21,7 @@ const formSchema = taskInputSchema.extend({
 export function useTaskForm(onCreated: (task: Task) => void) {
   const dispatch = useAppDispatch();
   const withKey = useIdempotencyKey();
-  const [createTask] = tasksApi.useCreateTaskMutation();
+  const [createTasks] = tasksApi.useCreateTasksMutation();
   const {control, handleSubmit, setError, formState} = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -38,9 +37,15 @@ export function useTaskForm(onCreated: (task: Task) => void) {
 
   const submit = handleSubmit(async input => {
     try {
-      const task = await withKey(input, key =>
-        createTask({input, key}).unwrap(),
+      const {
+        items: [task],
+      } = await withKey(input, key =>
+        createTasks({
+          input: {...input, assigneeIds: [input.assigneeId]},
+          key,
+        }).unwrap(),
       );
+      if (!task) return;
       dispatch(storeTask(task));
       markSaved();
       onCreated(task);
