@@ -138,6 +138,7 @@ export const sizes = {
   switchThumb: 26,
   badge: 22,
   dot: 10,
+  bar: {height: 8, label: 56, figure: 40},
   spinner: 42,
   sheetHandle: {width: 50, height: 5},
   codeBox: {width: 44, height: 50, gap: 7},

@@ -8,6 +8,7 @@ import {liveReducers} from './live';
 import {photoDraftsSlice} from './photoDraftsSlice';
 import {searchApi} from './searchApi';
 import {repliesToStore} from './storedReplies';
+import {taskChanges} from './taskChanges';
 
 // With a timeout, slow storage would start the app empty and then be overwritten.
 const stored = {storage: AsyncStorage, timeout: 0};
@@ -36,6 +37,7 @@ export const rootReducer = combineReducers({
     keepOutdatedReplies,
   ),
   [searchApi.reducerPath]: searchApi.reducer,
+  taskChanges,
   photoDrafts: persistReducer(
     {...stored, key: 'photoDrafts'},
     photoDraftsSlice.reducer,

@@ -1,6 +1,6 @@
 /** Android cannot read a stored value near 2 MB, and a character can take three bytes. */
 const MAX_CHARACTERS = 400_000;
-const MAX_PAGES = 4;
+export const STORED_PAGES = 4;
 
 interface CachedQuery {
   data?: unknown;
@@ -12,37 +12,52 @@ const isPaged = (
 ): data is {pages: unknown[]; pageParams: unknown[]} =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
 
-const firstPages = (data: unknown) =>
+/** A reply, then ever shorter forms of it. */
+const shortenings = (data: unknown) =>
   isPaged(data)
-    ? {
-        pages: data.pages.slice(0, MAX_PAGES),
-        pageParams: data.pageParams.slice(0, MAX_PAGES),
-      }
-    : data;
+    ? data.pages
+        .slice(0, STORED_PAGES)
+        .map((_, last) => ({
+          pages: data.pages.slice(0, last + 1),
+          pageParams: data.pageParams.slice(0, last + 1),
+        }))
+        .reverse()
+    : [data];
 
-/** The newest replies that fit, each as it last succeeded, whatever has failed or begun since. */
+/** Stored before anything else, however long ago they were read. In rising order. */
+const NEEDED_OFFLINE = [
+  'taskCounts(undefined)',
+  'tasks({"view":"assignedByMe"})',
+  'tasks({"view":"mine"})',
+];
+
+/** One's own tasks, then the newest replies that fit, each as it last succeeded. */
 export function repliesToStore(
   queries: Record<string, CachedQuery | undefined>,
 ) {
-  const newestFirst = Object.entries(queries).sort(
-    ([, a], [, b]) =>
+  const byNeed = Object.entries(queries).sort(
+    ([keyA, a], [keyB, b]) =>
+      NEEDED_OFFLINE.indexOf(keyB) - NEEDED_OFFLINE.indexOf(keyA) ||
       (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0),
   );
   const kept: Record<string, CachedQuery> = {};
   let room = MAX_CHARACTERS;
-  for (const [key, query] of newestFirst) {
+  for (const [key, query] of byNeed) {
     if (query?.data === undefined) continue;
-    const reply = {
-      ...query,
-      data: firstPages(query.data),
-      status: 'fulfilled',
-      error: undefined,
-      direction: undefined,
-    };
-    const size = key.length + JSON.stringify(reply).length;
-    if (size > room) continue;
-    kept[key] = reply;
-    room -= size;
+    for (const data of shortenings(query.data)) {
+      const reply = {
+        ...query,
+        data,
+        status: 'fulfilled',
+        error: undefined,
+        direction: undefined,
+      };
+      const size = key.length + JSON.stringify(reply).length;
+      if (size > room) continue;
+      kept[key] = reply;
+      room -= size;
+      break;
+    }
   }
   return kept;
 }

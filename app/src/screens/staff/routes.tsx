@@ -1,14 +1,17 @@
 import type {FeatureRoutes} from 'src/navigation/types';
 
+import {HandoverScreen} from './HandoverScreen';
 import {InviteScreen} from './InviteScreen';
 import {StaffMemberScreen} from './StaffMemberScreen';
 import {StaffScreen} from './StaffScreen';
+import type {WorkKind} from './workLeft';
 
 declare module 'src/navigation/types' {
   interface ScreenParams {
     Staff: undefined;
     Invite: undefined;
     StaffMember: {userId: string};
+    Handover: {userId: string; kind?: WorkKind};
   }
 }
 
@@ -33,6 +36,12 @@ export const staffRoutes: FeatureRoutes = {
       title: 'Staff member',
       leastRole,
       component: StaffMemberScreen,
+    },
+    Handover: {
+      path: 'staff/:userId/tasks',
+      title: 'Tasks to hand over',
+      leastRole,
+      component: HandoverScreen,
     },
   },
 };

@@ -5,37 +5,73 @@ import {FloatingButton} from 'src/components/buttons/FloatingButton';
 import {SubTabs} from 'src/components/tabs/SubTabs';
 import {useMe} from 'src/hooks/account/useMe';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
+import {tasksApi} from 'src/redux/tasksApi';
 
-import {TaskFilters} from './components/TaskFilters';
-import {TaskList} from './components/TaskList';
+import {Queues} from './list/Queues';
+import {type Narrowing, TaskBrowser} from './list/TaskBrowser';
 
 const VIEWS = [
-  {value: 'mine', label: 'Mine', leastRole: 'employee'},
-  {value: 'assignedByMe', label: 'Assigned by me', leastRole: 'manager'},
-  {value: 'team', label: 'Team', leastRole: 'employee'},
+  {value: 'mine', label: 'Mine'},
+  {value: 'assignedByMe', label: 'Assigned by me'},
+  {value: 'team', label: 'Team'},
 ] as const;
 
+const NOTHING_YET = {
+  mine: {
+    title: 'Nothing to do',
+    message: 'When a manager gives you a task, it appears here.',
+  },
+  assignedByMe: {
+    title: 'Nothing handed out',
+    message: 'Tap the pink button to give a colleague a task.',
+  },
+  team: {
+    title: 'No tasks yet',
+    message: 'Every task that a manager hands out appears here.',
+  },
+};
+
 export function TasksScreen() {
-  const me = useMe();
+  const isManager = hasRole(useMe(), 'manager');
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useState<TaskFilter>({view: 'mine'});
-  const change = (part: Partial<TaskFilter>) =>
-    setFilter(last => ({...last, ...part}));
+  const [view, setView] = useState<TaskFilter['view']>('mine');
+  const [narrowing, setNarrowing] = useState<Narrowing>({});
+  const {data: counts} = tasksApi.useTaskCountsQuery();
+  const hasQueue = !!counts && counts.toApprove + counts.toReassign > 0;
+  const isOnAssigned = view === 'assignedByMe';
+  // A former manager still answers for the tasks that they handed out.
+  const assigns = isManager || hasQueue || isOnAssigned;
+
+  function show(next: TaskFilter['view'], status?: TaskFilter['status']) {
+    setView(next);
+    setNarrowing({status});
+  }
 
   return (
     <View style={styles.screen}>
       <SubTabs
-        options={VIEWS.filter(view => hasRole(me, view.leastRole))}
-        value={filter.view}
-        onChange={view => change({view})}
+        options={VIEWS.filter(({value}) => assigns || value !== 'assignedByMe')}
+        value={view}
+        onChange={next => show(next)}
       />
-      <TaskFilters filter={filter} onChange={change} />
-      <TaskList
-        key={JSON.stringify(filter)}
-        filter={filter}
-        onClearFilters={() => setFilter({view: filter.view})}
+      <TaskBrowser
+        key={view}
+        view={view}
+        narrowing={narrowing}
+        onNarrow={setNarrowing}
+        nothing={NOTHING_YET[view]}
+        above={
+          counts &&
+          (isOnAssigned || hasQueue) && (
+            <Queues
+              counts={counts}
+              chosen={isOnAssigned ? narrowing.status : undefined}
+              onChoose={status => show('assignedByMe', status)}
+            />
+          )
+        }
       />
-      {hasRole(me, 'manager') && (
+      {isManager && (
         <FloatingButton
           label="New task"
           onPress={() => navigation.navigate('TaskEditor')}

@@ -3,10 +3,14 @@ import type {FeatureRoutes} from 'src/navigation/types';
 import {TaskDetailScreen} from './TaskDetailScreen';
 import {TaskEditorScreen} from './TaskEditorScreen';
 import {TasksScreen} from './TasksScreen';
-import {useAwaitingCount} from './hooks/useAwaitingCount';
+import {useAwaitingCount} from './list/useAwaitingCount';
+import {OverviewScreen} from './overview/OverviewScreen';
+import {PersonTasksScreen} from './overview/PersonTasksScreen';
 
 declare module 'src/navigation/types' {
   interface ScreenParams {
+    TaskOverview: undefined;
+    PersonTasks: {userId: string};
     TaskDetail: {taskId: string};
     /** Edits `taskId`, copies `copyOf`, or starts from a chat message. With none, a blank task. */
     TaskEditor:
@@ -29,6 +33,18 @@ export const tasksRoutes: FeatureRoutes = {
     useBadge: useAwaitingCount,
   },
   screens: {
+    TaskOverview: {
+      path: 'tasks/overview',
+      title: 'Team overview',
+      leastRole: 'manager',
+      component: OverviewScreen,
+    },
+    PersonTasks: {
+      path: 'tasks/overview/:userId',
+      title: 'Tasks',
+      leastRole: 'manager',
+      component: PersonTasksScreen,
+    },
     TaskEditor: {
       path: 'tasks/new',
       title: 'New task',

@@ -25,6 +25,13 @@ export function MemberForm({person}: Props) {
         />
       </View>
       <View style={styles.access}>
+        <ListRow
+          chevron
+          icon="clipboard-arrow-right-outline"
+          title="Tasks to hand over"
+          subtitle="For someone who is away or has left"
+          onPress={actions.showTasks}
+        />
         {person.active ? (
           <>
             <ListRow

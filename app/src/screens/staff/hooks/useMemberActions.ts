@@ -10,13 +10,17 @@ import {apiClient} from 'src/apis/client';
 import {useDialog} from 'src/contexts/DialogContext';
 import {useToast} from 'src/contexts/ToastContext';
 import {useMe} from 'src/hooks/account/useMe';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {useAppDispatch} from 'src/redux/hooks';
 import {peopleReceived} from 'src/redux/live/peopleSlice';
+
+import {findWorkLeft} from '../workLeft';
 
 type Change = InputOf<typeof userEndpoints.change>['body'];
 
 export function useMemberActions({id, displayName}: User) {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const dialog = useDialog();
   const toast = useToast();
   const isMe = useMe().id === id;
@@ -68,7 +72,12 @@ export function useMemberActions({id, displayName}: User) {
       confirmLabel: 'Deactivate',
       danger: true,
     });
-    if (confirmed) await save({active: false}, `${displayName} is deactivated`);
+    if (!confirmed) return;
+    if (!(await save({active: false}, `${displayName} is deactivated`))) return;
+    // When the check fails, the screen is shown anyway, where it can be tried again.
+    const kind = await findWorkLeft(id).catch(() => 'toDo' as const);
+    if (kind && !isMe && navigation.isFocused())
+      navigation.navigate('Handover', {userId: id, kind});
   }
 
   async function signOutEverywhere() {
@@ -92,5 +101,6 @@ export function useMemberActions({id, displayName}: User) {
     deactivate,
     reactivate: () => save({active: true}, `${displayName} can sign in again`),
     signOutEverywhere,
+    showTasks: () => navigation.navigate('Handover', {userId: id}),
   };
 }

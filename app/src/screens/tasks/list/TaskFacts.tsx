@@ -1,0 +1,72 @@
+import {type Task, isOverdue} from '@staffroom/protocol';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from 'src/components/text/Icon';
+import {Text} from 'src/components/text/Text';
+import {type ColorName, spacing} from 'src/theme';
+
+import {RHYTHM_LOOKS, dueLabel, punctualityLook} from '../labels';
+
+type Props = {task: Task; now: number};
+
+/** When it is due, how far along it is, and whether it comes round again. */
+export function TaskFacts({task, now}: Props) {
+  const {checklist, repeat} = task;
+  const ticked = checklist.filter(step => step.done).length;
+  const punctuality = punctualityLook(task);
+  return (
+    <View style={styles.facts}>
+      {isOverdue(task, now) ? (
+        <Fact
+          icon="clock-alert-outline"
+          label={dueLabel(task, now)}
+          color="dangerText"
+        />
+      ) : (
+        <Fact icon="clock-outline" label={dueLabel(task, now)} />
+      )}
+      {punctuality && (
+        <Fact
+          {...punctuality}
+          color={punctuality.tone === 'danger' ? 'dangerText' : 'successText'}
+        />
+      )}
+      {checklist.length > 0 && (
+        <Fact
+          icon="format-list-checks"
+          label={`${ticked} of ${checklist.length}`}
+        />
+      )}
+      {repeat && <Fact {...RHYTHM_LOOKS[repeat.rhythm]} />}
+    </View>
+  );
+}
+
+type FactProps = {icon: IconName; label: string; color?: ColorName};
+
+function Fact({icon, label, color}: FactProps) {
+  const ink = color ?? 'textSecondary';
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size="sm" color={ink} />
+      <Text variant={color ? 'label' : 'body'} color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    flexShrink: 1,
+  },
+  label: {flexShrink: 1},
+});

@@ -1,0 +1,93 @@
+import {
+  TASK_PRIORITIES,
+  TASK_STATUSES,
+  type TaskFilter,
+} from '@staffroom/protocol';
+import {ScrollView, StyleSheet} from 'react-native';
+import {FilterPill} from 'src/components/buttons/FilterPill';
+import {Pill} from 'src/components/buttons/Pill';
+import type {Option} from 'src/components/buttons/PillRow';
+import {ListRow} from 'src/components/lists/ListRow';
+import {PeoplePicker} from 'src/components/people/PeoplePicker';
+import {useSheet} from 'src/contexts/SheetContext';
+import {usePeople} from 'src/hooks/people/usePeople';
+import {usePerson} from 'src/hooks/people/usePerson';
+import {spacing} from 'src/theme';
+
+import {PRIORITY_LOOKS, STATUS_LOOKS, optionsOf} from '../labels';
+
+const STATUSES: Option<TaskFilter['status']>[] = [
+  {value: 'open', label: 'Open'},
+  ...optionsOf(TASK_STATUSES, STATUS_LOOKS),
+  {value: 'needsReassigning', label: 'Needs reassigning'},
+];
+
+export type Choices = Pick<TaskFilter, 'status' | 'priority' | 'assigneeId'>;
+
+type Props = {
+  choices: Choices;
+  byAssignee: boolean;
+  onChange: (part: Choices) => void;
+};
+
+export function TaskFilters({choices, byAssignee, onChange}: Props) {
+  const sheet = useSheet();
+  const people = usePeople();
+  const assignee = usePerson(choices.assigneeId);
+  const pick = (assigneeId?: string) => {
+    sheet.close();
+    onChange({assigneeId});
+  };
+  const chooseAssignee = () =>
+    sheet.open({
+      title: 'Assignee',
+      tall: true,
+      content: (
+        <PeoplePicker
+          people={people}
+          selectedIds={assignee && [assignee.id]}
+          onPick={person => pick(person.id)}
+          header={
+            <ListRow
+              icon="account-multiple-outline"
+              title="Anyone"
+              onPress={pick}
+            />
+          }
+        />
+      ),
+    });
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.filters}>
+      <FilterPill
+        label="Status"
+        options={STATUSES}
+        value={choices.status}
+        onChange={status => onChange({status})}
+      />
+      <FilterPill
+        label="Priority"
+        options={optionsOf(TASK_PRIORITIES, PRIORITY_LOOKS)}
+        value={choices.priority}
+        onChange={priority => onChange({priority})}
+      />
+      {byAssignee && (
+        <Pill
+          label={assignee?.displayName ?? 'Assignee'}
+          selected={!!assignee}
+          trailingIcon="chevron-down"
+          onPress={chooseAssignee}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
+});

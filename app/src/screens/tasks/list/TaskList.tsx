@@ -1,0 +1,80 @@
+import {FlashList} from '@shopify/flash-list';
+import type {TaskFilter} from '@staffroom/protocol';
+import {type ComponentProps, type ReactElement, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {Spinner} from 'src/components/feedback/Spinner';
+import {useNow} from 'src/hooks/ui/useNow';
+import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
+import {sizes} from 'src/theme';
+
+import {GroupHeading} from './GroupHeading';
+import {OutOfDate, ReadState} from './ReadState';
+import {TaskCard} from './TaskCard';
+import {groupTasks} from './groupTasks';
+import {useTaskList} from './useTaskList';
+
+type Props = {
+  filter: TaskFilter;
+  /** Scrolls away with the list. A function, for what depends on there being tasks. */
+  header: ReactElement | ((hasTasks: boolean) => ReactElement | null);
+  empty: ComponentProps<typeof ReadState>['empty'];
+};
+
+export function TaskList({filter, header, empty}: Props) {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const {query, tasks, isKnown} = useTaskList(filter);
+  const {hasNextPage, isFetchingNextPage} = query;
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const rows = useMemo(
+    () => groupTasks(tasks, now, hasNextPage),
+    [tasks, now, hasNextPage],
+  );
+  const shows =
+    filter.view === 'mine' || filter.assigneeId ? 'creator' : 'assignee';
+
+  return (
+    <>
+      {tasks.length > 0 && <OutOfDate {...query} />}
+      <FlashList
+        {...pullToRefresh}
+        data={rows}
+        keyExtractor={row => ('group' in row ? row.group : row.id)}
+        getItemType={row => ('group' in row ? 'heading' : 'task')}
+        renderItem={({item: row}) =>
+          'group' in row ? (
+            <GroupHeading {...row} />
+          ) : (
+            <TaskCard
+              task={row}
+              now={now}
+              shows={shows}
+              onPress={() =>
+                navigation.navigate('TaskDetail', {taskId: row.id})
+              }
+            />
+          )
+        }
+        onEndReached={() => {
+          if (hasNextPage) void query.fetchNextPage();
+        }}
+        // A task that arrives at the top must be seen, not pushed out of view.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          typeof header === 'function' ? header(tasks.length > 0) : header
+        }
+        ListFooterComponent={isFetchingNextPage ? <Spinner /> : null}
+        ListEmptyComponent={
+          <ReadState query={query} isKnown={isKnown} empty={empty} />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {paddingBottom: sizes.floatingClearance},
+});

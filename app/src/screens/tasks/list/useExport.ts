@@ -1,0 +1,36 @@
+import {type TaskFilter, taskEndpoints} from '@staffroom/protocol';
+import {format} from 'date-fns';
+import {useState} from 'react';
+import {apiClient} from 'src/apis/client';
+import {useToast} from 'src/contexts/ToastContext';
+import {saveFile} from 'src/device/saveFile';
+import {problemLabel} from 'src/helpers/problemLabel';
+
+const EXPORT_TIMEOUT_MS = 120_000;
+
+export function useExport(filter: TaskFilter) {
+  const toast = useToast();
+  const [isExporting, setExporting] = useState(false);
+
+  async function exportList() {
+    setExporting(true);
+    try {
+      const {data} = await apiClient.send<ArrayBuffer>({
+        url: taskEndpoints.export.path,
+        params: filter,
+        responseType: 'arraybuffer',
+        timeout: EXPORT_TIMEOUT_MS,
+      });
+      await saveFile({
+        name: `tasks-${format(Date.now(), 'yyyy-MM-dd')}.csv`,
+        mimeType: 'text/csv',
+        bytes: new Uint8Array(data),
+      });
+    } catch (error) {
+      toast.error(problemLabel(error));
+    }
+    setExporting(false);
+  }
+
+  return {exportList, isExporting};
+}

@@ -1,0 +1,44 @@
+import {FlashList} from '@shopify/flash-list';
+import {hasRole} from '@staffroom/protocol';
+import {useMe} from 'src/hooks/account/useMe';
+import {useNow} from 'src/hooks/ui/useNow';
+import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
+import {tasksApi} from 'src/redux/tasksApi';
+
+import {OutOfDate, ReadState} from '../list/ReadState';
+import {useFollowTasks} from '../list/useFollowTasks';
+import {RepeatRow} from './RepeatRow';
+
+export function Repeats() {
+  const now = useNow();
+  const query = tasksApi.useTaskRepeatsInfiniteQuery();
+  // A super admin is shown everybody's.
+  useFollowTasks(query, hasRole(useMe(), 'superAdmin'));
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  return (
+    <>
+      {query.data && <OutOfDate {...query} />}
+      <FlashList
+        {...pullToRefresh}
+        data={query.data?.pages.flatMap(page => page.items) ?? []}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) => <RepeatRow repeat={item} now={now} />}
+        onEndReached={() => {
+          if (query.hasNextPage) void query.fetchNextPage();
+        }}
+        ListEmptyComponent={
+          <ReadState
+            query={query}
+            isKnown={!!query.data}
+            empty={{
+              icon: 'repeat',
+              title: 'Nothing repeats',
+              message:
+                'Set a new task to repeat, and it is listed here until you stop it.',
+            }}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import {useIsFocused} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
+import {tasksApi} from 'src/redux/tasksApi';
+
+import {OutOfDate, ReadState} from '../list/ReadState';
+import {useFollowTasks} from '../list/useFollowTasks';
+import {TeamTotals} from './TeamTotals';
+import {WorkloadRow} from './WorkloadRow';
+
+// Work falls overdue with no change to any task.
+const RECOUNT_MS = 60_000;
+
+export function Workloads() {
+  const navigation = useAppNavigation();
+  const query = tasksApi.useTaskOverviewQuery(undefined, {
+    pollingInterval: useIsFocused() ? RECOUNT_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
+  useFollowTasks(query);
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const workloads = query.data?.items ?? [];
+  const mostOpen = Math.max(0, ...workloads.map(({open}) => open));
+
+  return (
+    <>
+      {query.data && <OutOfDate {...query} />}
+      <FlashList
+        {...pullToRefresh}
+        data={workloads}
+        keyExtractor={({userId}) => userId}
+        renderItem={({item}) => (
+          <WorkloadRow
+            workload={item}
+            mostOpen={mostOpen}
+            onPress={() =>
+              navigation.navigate('PersonTasks', {userId: item.userId})
+            }
+          />
+        )}
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={
+          workloads.length > 0 ? <TeamTotals workloads={workloads} /> : null
+        }
+        ListEmptyComponent={
+          <ReadState
+            query={query}
+            isKnown={!!query.data}
+            empty={{
+              icon: 'chart-box-outline',
+              title: 'No work to show',
+              message: 'Hand out a task, and each person’s load appears here.',
+            }}
+          />
+        }
+      />
+    </>
+  );
+}
