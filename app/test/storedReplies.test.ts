@@ -33,3 +33,17 @@ test('a long paged list keeps its first pages', () => {
   });
   expect(list!.data).toEqual({pages: [0, 1, 2, 3], pageParams: [0, 1, 2, 3]});
 });
+
+test('one’s own tasks are stored before newer replies, and shortened rather than dropped', () => {
+  const mine = 'tasks({"view":"mine"})';
+  const page = 'x'.repeat(150_000);
+  const stored = repliesToStore({
+    newer: {data: 'x'.repeat(390_000), fulfilledTimeStamp: 2},
+    [mine]: {
+      data: {pages: [page, page, page], pageParams: [0, 1, 2]},
+      fulfilledTimeStamp: 1,
+    },
+  });
+  expect(Object.keys(stored)).toEqual([mine]);
+  expect(stored[mine]!.data).toMatchObject({pageParams: [0, 1]});
+});

@@ -10,7 +10,7 @@ import {TaskList} from 'src/screens/tasks/list/TaskList';
 import {spacing} from 'src/theme';
 
 import {HandOverAll} from './components/HandOverAll';
-import {workLeftBy} from './workLeft';
+import {type WorkKind, workLeftBy} from './workLeft';
 
 const KINDS = [
   {value: 'toDo', label: 'Their tasks'},
@@ -48,7 +48,7 @@ export function HandoverScreen({navigation, route}: ScreenProps<'Handover'>) {
         subtitle={person?.displayName}
         onBack={() => navigation.goBack()}
       />
-      <SubTabs
+      <SubTabs<WorkKind>
         options={KINDS}
         value={kind}
         onChange={next => navigation.setParams({kind: next})}
