@@ -1,8 +1,15 @@
 import type {Page} from '@playwright/test';
-import type {Message} from '@staffroom/protocol';
 
-import {type Company, type Person, expect, test} from './support';
-import {button, connect, send, startChat} from './support/chats';
+import {expect, test} from './support';
+import {
+  button,
+  connect,
+  send,
+  startChat,
+  storedFor,
+  twoColleagues,
+  unreadCountOf,
+} from './support/chats';
 import {
   act,
   bubble,
@@ -11,17 +18,6 @@ import {
   texts,
   tick,
 } from './support/conversation';
-
-async function twoColleagues(company: Company) {
-  const mia = await company.invite('Mia Chen');
-  const omar = await company.invite('Omar Haddad');
-  return {mia, omar, chat: await startChat(mia, [omar])};
-}
-
-const storedFor = (person: Person, {id}: {id: string}) =>
-  person
-    .api<{items: Message[]}>('GET', `/conversations/${id}/messages`)
-    .then(page => page.items);
 
 const setVisibility = (page: Page, value: string) =>
   page.evaluate(state => {
@@ -299,9 +295,7 @@ test('a chat opens at its new messages, however far back, and reads only what is
     while (ids.length < count)
       ids.push(await socket.say(chat.id, `Note ${ids.length + 1}.`));
   };
-  const unreadCount = async () =>
-    (await omar.api<{items: {unreadCount: number}[]}>('GET', '/conversations'))
-      .items[0]?.unreadCount;
+  const unreadCount = () => unreadCountOf(omar);
 
   await sayUpTo(80);
   const {page: firstPhone} = await openWindow(omar);

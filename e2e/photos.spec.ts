@@ -3,6 +3,8 @@ import type {Message, Page as Paged} from '@staffroom/protocol';
 import sharp from 'sharp';
 
 import {type Company, expect, test} from './support';
+import {startChat as startGroup, twoColleagues} from './support/chats';
+import {act, openChat} from './support/conversation';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true}).last();
@@ -260,4 +262,28 @@ test('chosen photos wait through a reload, and none is left after a discard or a
   await expect
     .poll(() => page.evaluate('JSON.stringify(localStorage)'))
     .not.toContain('.jpg');
+});
+
+test('a caption mentions, and a deletion takes the photo off both devices', async ({
+  company,
+  openWindow,
+}) => {
+  const {mia, omar} = await twoColleagues(company);
+  const group = await startGroup(mia, [omar, company.admin], 'Late shift');
+  const {page} = await openWindow(mia);
+  const {page: omarPage} = await openWindow(omar);
+  await openChat(page, group);
+  await omarPage.goto('/app/chats');
+
+  await choose(page, [await picture('shelf.png', 400, 500, 'teal')]);
+  await page.getByRole('textbox', {name: 'Caption'}).fill('@Omar Haddad look');
+  await button(page, 'Send photos').click();
+  await button(omarPage, /Late shift, 1 unread, mentions you/).click();
+  for (const each of [page, omarPage])
+    await expect.poll(() => storedPhotoCount(each)).toBe(1);
+
+  await act(page, 'look', 'Delete');
+  await button(page, 'Delete').click();
+  for (const each of [page, omarPage])
+    await expect.poll(() => storedPhotoCount(each)).toBe(0);
 });

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {
   type Conversation,
+  type Message,
   SOCKET_PATH,
   type ServerFrame,
 } from '@staffroom/protocol';
@@ -8,7 +9,7 @@ import {randomUUID} from 'node:crypto';
 import {on, once} from 'node:events';
 import {WebSocket} from 'ws';
 
-import type {Person} from './company';
+import type {Company, Person} from './company';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
@@ -22,6 +23,23 @@ export const startChat = (
     memberIds: colleagues.map(person => person.id),
     name,
   });
+
+export async function twoColleagues(company: Company) {
+  const mia = await company.invite('Mia Chen');
+  const omar = await company.invite('Omar Haddad');
+  return {mia, omar, chat: await startChat(mia, [omar])};
+}
+
+export const storedFor = (person: Person, {id}: {id: string}) =>
+  person
+    .api<{items: Message[]}>('GET', `/conversations/${id}/messages`)
+    .then(page => page.items);
+
+/** In the person's latest chat. */
+export const unreadCountOf = (person: Person) =>
+  person
+    .api<{items: Conversation[]}>('GET', '/conversations')
+    .then(page => page.items[0]?.unreadCount);
 
 /** In the conversation that is open. */
 export async function send(page: Page, text: string) {
@@ -51,6 +69,8 @@ export async function connect({url}: {url: string}, {accessToken}: Person) {
     say: (conversationId: string, text: string) =>
       ask({type: 'message.send', conversationId, text}),
     erase: (messageId: string) => ask({type: 'message.delete', messageId}),
+    react: (messageId: string, emoji: string, isOn = true) =>
+      ask({type: 'message.react', messageId, emoji, on: isOn}),
     close: () => socket.close(),
   };
 }

@@ -37,5 +37,9 @@ export const photoCache = {
       await trimTo(MAX_BYTES - TRIM_EVERY_BYTES);
     }
   },
+  async forget(key: string) {
+    await cacheShelf.remove(nameOf(key, 'full'));
+    await cacheShelf.remove(nameOf(key, 'thumbnail'));
+  },
   clear: () => trimTo(0),
 };

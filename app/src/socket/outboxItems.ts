@@ -87,6 +87,10 @@ export type Outcome =
   | {is: 'photoLost'}
   | {is: 'refused'; reason: string};
 
+/** It was there when the item was queued, so its author was removed or the server was restored. */
+const OUT_OF_REACH =
+  'You are no longer in this chat, or the server no longer has what this belongs to.';
+
 /** What a frame says about a queued item, if anything. */
 export function outcomeOf(
   frame: ServerFrame,
@@ -107,5 +111,9 @@ export function outcomeOf(
   }
   return frame.field === 'imageKey'
     ? {clientId, is: 'photoLost'}
-    : {clientId, is: 'refused', reason: frame.message};
+    : {
+        clientId,
+        is: 'refused',
+        reason: frame.code === 'not_found' ? OUT_OF_REACH : frame.message,
+      };
 }

@@ -34,6 +34,8 @@ export interface Ports {
       options: {signal: AbortSignal; onProgress: (fraction: number) => void},
     ): Promise<Photo>;
     remove(id: string): Promise<void>;
+    /** Drops this device's copy of a photo of the server's. */
+    forget(key: string): Promise<void>;
   };
   schedule: Schedule;
   now(): Date;

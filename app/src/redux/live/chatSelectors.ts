@@ -1,4 +1,5 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {UNREAD_IDS_CAP} from '@staffroom/protocol';
 import type {OutboxItem} from 'src/socket/outboxItems';
 
 import {type Draft, selectDrafts} from './draftsSlice';
@@ -110,6 +111,18 @@ export const selectMyReadMark = (state: LiveState, id: string) =>
       selectQueuedMarks(state)[id] ?? 0,
     ),
   );
+
+/** Unread messages lie above the earliest one that is listed. */
+export function selectHasUnlistedUnread(state: LiveState, id: string) {
+  const {unreadIds} = selectThread(state, id);
+  const shownAfterId = selectShownAfterId(state, id);
+  const readUpTo = Number(selectMyReadMark(state, id));
+  return (
+    shownAfterId > readUpTo &&
+    (unreadIds.length >= UNREAD_IDS_CAP ||
+      unreadIds.some(unread => unread > readUpTo && unread <= shownAfterId))
+  );
+}
 
 const removedChat = weakMapMemoize(
   (

@@ -23,6 +23,7 @@ import {outboxChanged, uploadProgressed} from './outboxSlice';
 import type {LiveState} from './reducers';
 import {statusChanged} from './syncSlice';
 import {createTyping} from './typing';
+import {withdrawnPhotos} from './withdrawnPhotos';
 
 export type LiveStore = Pick<
   Store<LiveState & {auth: AuthState}>,
@@ -53,6 +54,10 @@ export function createLive(
       inTurn: outboxTurns,
       cursor: () => getState().sync.cursor,
       onDelivery(delivery, source) {
+        for (const key of withdrawnPhotos(delivery.frames, getState().chat)) {
+          // A copy that stays is shown nowhere, and goes at sign-out.
+          ports.photos.forget(key).catch(() => undefined);
+        }
         dispatch(framesReceived(delivery));
         delivery.frames.forEach(frame => {
           typing.hear(frame);

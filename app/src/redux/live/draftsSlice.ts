@@ -6,7 +6,6 @@ import {isSessionEnd} from './actions';
 export const draftSchema = z.object({
   text: z.string(),
   replyToId: z.string().optional(),
-  mentionIds: z.array(z.string()).optional(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 

@@ -4,6 +4,7 @@ import {uploadPhoto} from 'src/apis/photos';
 import {watchForeground} from 'src/device/foreground';
 import {watchNetwork} from 'src/device/network';
 import {newId} from 'src/device/newId';
+import {photoCache} from 'src/device/photoCache';
 import {photoFiles} from 'src/device/photoFiles';
 import {
   listenTo,
@@ -28,6 +29,7 @@ const ports: Ports = {
     upload: (photo, options) =>
       uploadPhoto(apiClient, photoFiles, photo, options),
     remove: id => photoFiles.remove(id),
+    forget: key => photoCache.forget(key),
   },
   schedule: scheduleWithTimeout,
   now: () => new Date(),

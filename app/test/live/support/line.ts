@@ -38,6 +38,7 @@ export function createLine(serverUrl: string) {
     ): Pick<Ports, 'api' | 'openSocket' | 'photos'> => ({
       photos: {
         remove: files.remove,
+        forget: async () => undefined,
         async upload(photo, options) {
           await line.beforeUpload();
           if (line.isCut) throw offline();

@@ -1,6 +1,6 @@
 import {LinearGradient} from 'expo-linear-gradient';
-import {useMemo, useRef, useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {Keyboard, Platform, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {Banner} from 'src/components/feedback/Banner';
 import {useChatIdentity} from 'src/hooks/chat/useChatIdentity';
@@ -10,6 +10,7 @@ import {gradients} from 'src/theme';
 import {type Chat, ChatContext} from './ChatContext';
 import {ConversationHeader} from './ConversationHeader';
 import {Composer, type ComposerHandle} from './composer/Composer';
+import {loadEmoji} from './emoji/catalogue';
 import {Messages} from './list/Messages';
 import {usePlace} from './list/usePlace';
 import {type MenuRequest, MessageMenu} from './menu/MessageMenu';
@@ -29,6 +30,11 @@ export function OpenConversation({conversation, messageId, onBack}: Props) {
   const [menu, setMenu] = useState<MenuRequest>();
   const place = usePlace(conversationId, messageId);
   const {jumpTo} = place;
+
+  // A browser has to fetch the emoji list, and the picker may first be opened offline.
+  useEffect(() => {
+    if (Platform.OS === 'web') loadEmoji().catch(() => undefined);
+  }, []);
 
   const chat = useMemo<Chat>(
     () => ({

@@ -12,10 +12,10 @@ import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import type {ChatSummary} from 'src/redux/live/chatSelectors';
 import {sizes, spacing} from 'src/theme';
 
+import {DeliveryMark} from '../conversation/message/DeliveryMark';
 import {rowStyles} from './rowStyles';
 import {usePreview} from './usePreview';
 
-const TICKS = {sent: 'check', read: 'check-all'} as const;
 const OUTBOX_MARKS = {
   failed: {label: 'Not sent', icon: 'alert-circle', ink: 'dangerText'},
   unsent: {label: 'Unsent', icon: 'clock-outline', ink: 'warningText'},
@@ -68,9 +68,8 @@ export const ChatRow = memo(function Row(chat: ChatSummary) {
         </View>
         <View style={[rowStyles.line, styles.preview]}>
           {delivery && (
-            <Icon
-              name={TICKS[delivery]}
-              size="sm"
+            <DeliveryMark
+              status={delivery}
               color={delivery === 'read' ? 'accent' : ink}
             />
           )}

@@ -1,18 +1,23 @@
-import {messageTextField} from '@staffroom/protocol';
+import {type User, messageTextField} from '@staffroom/protocol';
 import {useToast} from 'src/contexts/ToastContext';
 import {usePhotoDraft} from 'src/hooks/photos/usePhotoDraft';
 import {live} from 'src/redux/live';
+
+import {mentionedIds} from '../conversation/mentions';
 
 const PHOTOS_AT_ONCE = 10;
 
 export type PhotoTarget = {
   conversationId: string;
+  /** Those whom a caption can mention. */
+  colleagues: User[];
   replyToId?: string;
   onSent?: () => void;
 };
 
 export function useChatPhotos({
   conversationId,
+  colleagues,
   replyToId,
   onSent,
 }: PhotoTarget) {
@@ -28,12 +33,14 @@ export function useChatPhotos({
     const {photos, caption} = draft.take();
     for (const [index, photo] of photos.entries()) {
       try {
+        const text =
+          index === photos.length - 1 ? messageTextField.parse(caption) : '';
         await live().queue({
           kind: 'message',
           conversationId,
           photo,
-          text:
-            index === photos.length - 1 ? messageTextField.parse(caption) : '',
+          text,
+          mentionIds: mentionedIds(text, colleagues),
           replyToId: index === 0 ? replyToId : undefined,
         });
       } catch {

@@ -93,6 +93,7 @@ export function Composer({memberIds, onSent, ref}: Props) {
         {!editedId && (
           <AttachButton
             conversationId={conversationId}
+            colleagues={colleagues}
             replyToId={replyToId}
             onSent={() => {
               composer.cancel();

@@ -15,7 +15,7 @@ export const SKIN_TONES = [
   {modifier: '\u{1f3ff}', name: 'Dark skin tone'},
 ];
 
-/** The list is large, so it loads when the picker first opens. */
+/** The list is large, so it is no part of the app's start. */
 export async function loadEmoji(): Promise<EmojiGroup[]> {
   const {default: groups} =
     await import('unicode-emoji-json/data-by-group.json');

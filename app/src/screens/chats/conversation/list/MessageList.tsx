@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import {useMe} from 'src/hooks/account/useMe';
 import {useHistory} from 'src/hooks/chat/useHistory';
@@ -14,35 +14,48 @@ import {MessageRow} from './MessageRow';
 import type {Place} from './usePlace';
 import {useViewport} from './useViewport';
 
+const MORE_THAN_A_SCREEN = 15;
 const KEEP_STILL = {startRenderingFromBottom: true};
 const FOLLOW_THE_LATEST = {...KEEP_STILL, autoscrollToBottomThreshold: 0.2};
 
 type Props = {entries: ChatEntry[]; place: Place};
 
-export function MessageList({entries, place}: Props) {
+export function MessageList({entries: held, place}: Props) {
   const {conversationId} = useChat();
-  const {target, newAfterId, isLoading, isWatched, setAtEnd} = place;
+  const {target, newAfterId, isLoading, marksRead, setAtEnd} = place;
   const me = useMe();
   const list = useRef<FlashListRef<ChatEntry>>(null);
   const {viewport, lookSoon} = useViewport(list);
   const shown = isLoading ? undefined : viewport;
   const older = useHistory(conversationId, 'older', shown?.isNearStart);
   const newer = useHistory(conversationId, 'newer', shown?.isNearEnd);
-  useReadMark(conversationId, isWatched ? shown?.seenId : undefined);
+  useReadMark(conversationId, marksRead ? shown?.seenId : undefined);
 
   const isAtEnd = viewport?.isAtEnd !== false && !newer.hasMore;
   useEffect(() => setAtEnd(isAtEnd), [setAtEnd, isAtEnd]);
 
-  const firstNew = entries.findIndex(
-    ({id, senderId, line}) =>
-      Number(id) > Number(newAfterId) && senderId !== me.id && !line,
-  );
-  const targetIndex =
+  const isNew = ({id, senderId, line}: ChatEntry) =>
+    Number(id) > Number(newAfterId) && senderId !== me.id && !line;
+  const isTarget = (entry: ChatEntry) =>
     target.to === 'message'
-      ? entries.findIndex(entry => entry.id === target.id)
-      : target.to === 'unread'
-        ? firstNew
-        : -1;
+      ? entry.id === target.id
+      : target.to === 'unread' && isNew(entry);
+
+  // A row's dividers depend on the message above it, so the top one waits for the next page.
+  // Drawn now, it would change its height then, and move all that is being read.
+  const [top] = held;
+  const holdsTopBack =
+    top !== undefined &&
+    held.length > MORE_THAN_A_SCREEN &&
+    older.hasMore &&
+    !older.isOffline &&
+    !isTarget(top);
+  const entries = useMemo(
+    () => (holdsTopBack ? held.slice(1) : held),
+    [held, holdsTopBack],
+  );
+  const firstNew = entries.findIndex(isNew);
+  const targetIndex = entries.findIndex(isTarget);
   const [start] = useState({
     target,
     // The message before a sought one gives it its context.
@@ -82,7 +95,7 @@ export function MessageList({entries, place}: Props) {
         renderItem={({item, index}) => (
           <MessageRow
             entry={item}
-            above={entries[index - 1]}
+            above={held[holdsTopBack ? index : index - 1]}
             isFirstNew={index === firstNew}
             isHighlighted={index === highlighted}
           />

@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {failureOf} from 'src/apis/ApiError';
 import {useToast} from 'src/contexts/ToastContext';
 import {useOpenChat} from 'src/hooks/chat/useOpenChat';
+import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import {useAppSelector, useAppStore} from 'src/redux/hooks';
 import {live} from 'src/redux/live';
 import {
@@ -9,6 +10,7 @@ import {
   selectEntries,
   selectHasNewer,
   selectHasOlder,
+  selectHasUnlistedUnread,
   selectMyReadMark,
 } from 'src/redux/live/chatSelectors';
 
@@ -77,6 +79,19 @@ export function usePlace(
     [visitTo],
   );
 
+  // A mark covers all before it, so it waits for the first unread messages, or a choice to skip them.
+  const lacksUnread = useAppSelector(
+    state =>
+      visit.target.to === 'unread' &&
+      selectHasUnlistedUnread(state, conversationId),
+  );
+  const isOffline = useIsOffline();
+  const [wasOffline, setWasOffline] = useState(isOffline);
+  if (wasOffline !== isOffline) {
+    setWasOffline(isOffline);
+    if (!isOffline && lacksUnread) goTo(visit.target);
+  }
+
   // Decided while drawing, so that what arrived unseen is never on screen to be marked as read.
   const [last, setLast] = useState({isWatched, unreadCount, messageId});
   if (
@@ -126,7 +141,7 @@ export function usePlace(
   return {
     ...visit,
     newAfterId,
-    isWatched,
+    marksRead: isWatched && !lacksUnread,
     unreadCount,
     setAtEnd,
     jumpTo: useCallback((id: string) => goTo({to: 'message', id}), [goTo]),

@@ -12,6 +12,7 @@ import {Bubble} from './Bubble';
 import {FailureNote} from './FailureNote';
 import {ReactionChips} from './ReactionChips';
 import {SwipeToReply} from './SwipeToReply';
+import {useHold} from './useHold';
 
 type Props = {entry: ChatEntry; startsRun: boolean};
 
@@ -22,11 +23,13 @@ export function Message({entry, startsRun}: Props) {
   const commands = useMessageCommands(entry);
   const bubble = useRef<View>(null);
   const [isPointedAt, setPointedAt] = useState(false);
+  const {noteHold, touchProps} = useHold();
   const isOwn = entry.senderId === me.id;
   const onReply = useCallback(() => reply(entry), [reply, entry]);
 
   function showMenu() {
     if (entry.isDeleted) return;
+    noteHold();
     setPointedAt(false);
     bubble.current?.measureInWindow((_, top) => openMenu(entry, top));
   }
@@ -39,7 +42,7 @@ export function Message({entry, startsRun}: Props) {
 
   return (
     <SwipeToReply enabled={commands.canRespond} onReply={onReply}>
-      <View role="article">
+      <View role="article" {...touchProps}>
         <View
           onPointerEnter={({nativeEvent}) =>
             setPointedAt(nativeEvent.pointerType === 'mouse')
@@ -81,7 +84,10 @@ export function Message({entry, startsRun}: Props) {
           viewerId={me.id}
           isOwn={isOwn}
           onToggle={commands.toggleReaction}
-          onShowWho={commands.showReactors}
+          onShowWho={() => {
+            noteHold();
+            commands.showReactors();
+          }}
         />
         {entry.failure !== null && (
           <FailureNote
