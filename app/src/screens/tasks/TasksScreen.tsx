@@ -34,7 +34,9 @@ const NOTHING_YET = {
 export function TasksScreen() {
   const isManager = hasRole(useMe(), 'manager');
   const navigation = useAppNavigation();
-  const [view, setView] = useState<TaskFilter['view']>('mine');
+  const [view, setView] = useState<TaskFilter['view']>(
+    isManager ? 'assignedByMe' : 'mine',
+  );
   const [narrowing, setNarrowing] = useState<Narrowing>({});
   const {data: counts} = tasksApi.useTaskCountsQuery();
   const hasQueue = !!counts && counts.toApprove + counts.toReassign > 0;

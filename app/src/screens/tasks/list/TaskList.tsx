@@ -3,6 +3,8 @@ import type {TaskFilter} from '@staffroom/protocol';
 import {type ComponentProps, type ReactElement, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Spinner} from 'src/components/feedback/Spinner';
+import {Text} from 'src/components/text/Text';
+import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import {useNow} from 'src/hooks/ui/useNow';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
@@ -26,10 +28,12 @@ export function TaskList({filter, header, empty}: Props) {
   const now = useNow();
   const {query, tasks, isKnown} = useTaskList(filter);
   const {hasNextPage, isFetchingNextPage} = query;
+  const offline = useIsOffline();
+  const hasMore = hasNextPage || !isKnown;
   const pullToRefresh = usePullToRefresh(query.refetch);
   const rows = useMemo(
-    () => groupTasks(tasks, now, hasNextPage),
-    [tasks, now, hasNextPage],
+    () => groupTasks(tasks, now, hasMore),
+    [tasks, now, hasMore],
   );
   const shows =
     filter.view === 'mine' || filter.assigneeId ? 'creator' : 'assignee';
@@ -66,7 +70,15 @@ export function TaskList({filter, header, empty}: Props) {
         ListHeaderComponent={
           typeof header === 'function' ? header(tasks.length > 0) : header
         }
-        ListFooterComponent={isFetchingNextPage ? <Spinner /> : null}
+        ListFooterComponent={
+          isFetchingNextPage ? (
+            <Spinner />
+          ) : offline && hasMore && tasks.length > 0 ? (
+            <Text centered color="textSecondary">
+              More may load when you are back online.
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={
           <ReadState query={query} isKnown={isKnown} empty={empty} />
         }

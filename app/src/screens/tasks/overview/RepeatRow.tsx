@@ -1,4 +1,5 @@
 import type {TaskRepeat} from '@staffroom/protocol';
+import {StyleSheet} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
 import {ListRow} from 'src/components/lists/ListRow';
 import {useDialog} from 'src/contexts/DialogContext';
@@ -7,6 +8,7 @@ import {momentLabel} from 'src/helpers/momentLabel';
 import {problemLabel} from 'src/helpers/problemLabel';
 import {usePerson} from 'src/hooks/people/usePerson';
 import {tasksApi} from 'src/redux/tasksApi';
+import {spacing} from 'src/theme';
 
 import {RHYTHM_LOOKS, UNKNOWN_PERSON} from '../labels';
 
@@ -32,8 +34,10 @@ export function RepeatRow({repeat, now}: Props) {
 
   return (
     <ListRow
+      filled
+      style={styles.row}
       title={repeat.title}
-      subtitle={`${RHYTHM_LOOKS[repeat.rhythm].label} · ${name}\nDue ${momentLabel(repeat.latestDueAt, now)}`}
+      subtitle={`${RHYTHM_LOOKS[repeat.rhythm].label} · ${name}\nLatest: ${momentLabel(repeat.latestDueAt, now)}`}
       right={
         <Button
           compact
@@ -46,3 +50,11 @@ export function RepeatRow({repeat, now}: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.md,
+    marginBottom: 0,
+  },
+});
