@@ -148,6 +148,7 @@ export const sizes = {
     shortestBubble: 120,
     tile: 64,
     shutter: 72,
+    proof: 112,
   },
   bubble: {minWidth: '35%', maxWidth: '75%'},
   reactionChip: 30,

@@ -1,4 +1,4 @@
-import type {ErrorBody, ErrorCode} from '@staffroom/protocol';
+import {type ErrorBody, type ErrorCode, isTemporary} from '@staffroom/protocol';
 
 /** Why a request failed, as plain data that the store can hold. */
 export interface Failure {
@@ -40,4 +40,15 @@ export function failureOf(error: unknown): Failure {
   }
   const {code, message, field, body} = error;
   return {code, message, field, body};
+}
+
+/** Whether the same request may succeed later. */
+export function mayPass(error: unknown) {
+  const {code} = failureOf(error);
+  return (
+    code === 'offline' ||
+    code === 'timeout' ||
+    code === 'unauthenticated' ||
+    isTemporary(code)
+  );
 }

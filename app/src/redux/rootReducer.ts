@@ -9,6 +9,7 @@ import {photoDraftsSlice} from './photoDraftsSlice';
 import {searchApi} from './searchApi';
 import {repliesToStore} from './storedReplies';
 import {taskChanges} from './taskChanges';
+import {taskWorkSlice} from './taskWork/taskWorkSlice';
 
 // With a timeout, slow storage would start the app empty and then be overwritten.
 const stored = {storage: AsyncStorage, timeout: 0};
@@ -41,6 +42,10 @@ export const rootReducer = combineReducers({
   photoDrafts: persistReducer(
     {...stored, key: 'photoDrafts'},
     photoDraftsSlice.reducer,
+  ),
+  taskWork: persistReducer(
+    {...stored, key: 'taskWork', whitelist: ['byUser']},
+    taskWorkSlice.reducer,
   ),
   ...liveReducers,
 });

@@ -16,6 +16,7 @@ import {
 import {startLive} from './live';
 import {wipePhotosOnLeaving} from './photoWipe';
 import {createStore} from './store';
+import {sendTaskWork} from './taskWork/sendTaskWork';
 
 /** The app's store, joined to storage, the server and the device. */
 export function startStore() {
@@ -42,6 +43,7 @@ export function startStore() {
   persistStore(store, null, () => {
     dispatch(started(fixedServerUrl));
     startLive(store);
+    sendTaskWork(store);
   });
   return store;
 }

@@ -1,9 +1,5 @@
-import {
-  type ClientFrame,
-  type ServerFrame,
-  isTemporary,
-} from '@staffroom/protocol';
-import {failureOf} from 'src/apis/ApiError';
+import {type ClientFrame, type ServerFrame} from '@staffroom/protocol';
+import {failureOf, mayPass} from 'src/apis/ApiError';
 import type {LocalPhoto} from 'src/apis/photos';
 
 import {
@@ -38,13 +34,8 @@ interface OutboxOptions extends OutboxEvents {
 }
 
 function outcomeOfUpload(error: unknown): Outcome {
-  const {code, message, body} = failureOf(error);
-  const canPass =
-    code === 'offline' ||
-    code === 'timeout' ||
-    code === 'unauthenticated' ||
-    isTemporary(code);
-  return canPass
+  const {message, body} = failureOf(error);
+  return mayPass(error)
     ? {is: 'postponed', forMs: body?.retryAfterMs}
     : {is: 'refused', reason: message};
 }

@@ -17,15 +17,18 @@ import {
 
 export const seenVersionSchema = z.object({version: z.int().min(1).optional()});
 
+const noteField = optionalText('Note', LIMITS.taskNote);
+
 const command = <Action extends string>(action: Action) =>
   seenVersionSchema.extend({
     action: z.literal(action),
-    note: optionalText('Note', LIMITS.taskNote).optional(),
+    note: noteField.optional(),
   });
 
 export const rejectionSchema = z.object({
   note: requiredText('Reason', LIMITS.taskNote),
 });
+export const reopeningSchema = z.object({note: noteField});
 export const commentSchema = z.object({
   note: requiredText('Comment', LIMITS.taskNote),
 });

@@ -25,6 +25,8 @@ type Props = {
   compact?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
+  /** Told the picture's true size, once it is drawn. */
+  onShape?: (size: {width: number; height: number}) => void;
   /** Without a height it takes the photo's own shape. With one it crops. */
   style?: StyleProp<ViewStyle>;
 };
@@ -43,6 +45,7 @@ function Picture({
   compact,
   onPress,
   onLongPress,
+  onShape,
   style,
 }: Props) {
   const {uri, preview, hasFailed, retry, onDrawError} = usePhotoUri(
@@ -68,6 +71,7 @@ function Picture({
           accessibilityLabel=""
           cachePolicy="memory"
           draggable={false}
+          onLoad={({source}) => onShape?.(source)}
           onError={onDrawError}
           style={StyleSheet.absoluteFill}
         />

@@ -1,5 +1,6 @@
-import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import type {PhotoSize} from '@staffroom/protocol';
+import {type ComponentProps, useRef, useState} from 'react';
+import {ScrollView, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Gallery, type GalleryRefType} from 'react-native-zoom-toolkit';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/text/Text';
@@ -44,12 +45,12 @@ export function PhotoViewer({items, startAt, onClose}: Props) {
               onTap={() => setTaps(count => count + 1)}
               onSwipe={direction => direction === 'down' && onClose()}
               renderItem={({photo}, position) => (
-                <Photo
+                <FittedPhoto
                   photo={photo}
                   quality="full"
                   label={`Photo ${position + 1} of ${items.length}`}
                   retries={taps}
-                  style={fit(photo)}
+                  fit={fit}
                 />
               )}
             />
@@ -87,6 +88,16 @@ export function PhotoViewer({items, startAt, onClose}: Props) {
       )}
     </DarkScreen>
   );
+}
+
+type FittedProps = ComponentProps<typeof Photo> & {
+  fit: (size: PhotoSize) => ViewStyle;
+};
+
+/** Takes its shape from the picture itself, since some records hold only a photo's key. */
+function FittedPhoto({fit, ...props}: FittedProps) {
+  const [shape, setShape] = useState<PhotoSize>(props.photo);
+  return <Photo {...props} onShape={setShape} style={fit(shape)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,18 +1,13 @@
-import {ScrollView, StyleSheet} from 'react-native';
 import {failureOf} from 'src/apis/ApiError';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {ListState} from 'src/components/lists/ListState';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
-import {useNow} from 'src/hooks/ui/useNow';
 import type {ScreenProps} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectTask, tasksApi} from 'src/redux/tasksApi';
-import {spacing} from 'src/theme';
 
-import {TaskActions} from './components/TaskActions';
-import {TaskHistory} from './components/TaskHistory';
-import {TaskSummary} from './components/TaskSummary';
+import {TaskDetail} from './TaskDetail';
 
 export function TaskDetailScreen({
   navigation,
@@ -22,22 +17,13 @@ export function TaskDetailScreen({
   const {error, isFetching, refetch} = tasksApi.useTaskQuery(taskId);
   const task = useAppSelector(state => selectTask(state, taskId));
   const offline = useIsOffline();
-  const now = useNow();
   const failure = error && failureOf(error);
 
   return (
     <Screen>
       <ScreenHeader title="Task" onBack={() => navigation.goBack()} />
       {task ? (
-        <>
-          <ScrollView
-            style={styles.scroller}
-            contentContainerStyle={styles.content}>
-            <TaskSummary task={task} now={now} />
-            <TaskHistory taskId={taskId} now={now} />
-          </ScrollView>
-          <TaskActions key={taskId} task={task} />
-        </>
+        <TaskDetail key={taskId} stored={task} />
       ) : (
         <ListState
           loading={isFetching}
@@ -54,12 +40,3 @@ export function TaskDetailScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: {flex: 1},
-  content: {
-    gap: spacing.xl,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xl,
-  },
-});

@@ -1,0 +1,85 @@
+import {StyleSheet, View} from 'react-native';
+import {Tag} from 'src/components/badges/Tag';
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Photo} from 'src/components/photos/Photo';
+import {Icon} from 'src/components/text/Icon';
+import type {ProofPhoto} from 'src/redux/taskWork/taskWorkSlice';
+import {colors, radii, sizes, spacing} from 'src/theme';
+
+import {tileStyles} from './tileStyles';
+
+const STATES = {
+  uploaded: {label: 'Uploaded', tone: 'success', icon: 'check'},
+  waiting: {label: 'Waiting', tone: 'warning', icon: 'clock-outline'},
+  failed: {label: 'Failed', tone: 'danger', icon: 'alert-circle'},
+} as const;
+
+type Props = {
+  photo: ProofPhoto;
+  number: number;
+  /** Left out where it no longer matters. */
+  state?: keyof typeof STATES;
+  progress?: number;
+  onPress: () => void;
+  onRemove?: () => void;
+};
+
+export function ProofTile({
+  photo,
+  number,
+  state,
+  progress,
+  onPress,
+  onRemove,
+}: Props) {
+  return (
+    <View>
+      <Photo
+        photo={photo}
+        label={`Your photo ${number}`}
+        progress={progress}
+        compact
+        onPress={onPress}
+        style={tileStyles.large}
+      />
+      {state && progress === undefined && (
+        <View style={styles.state}>
+          <Tag {...STATES[state]} />
+        </View>
+      )}
+      {onRemove && (
+        <Touchable
+          aria-label={`Remove photo ${number}`}
+          onPress={onRemove}
+          style={styles.remove}>
+          <View style={styles.disc}>
+            <Icon name="close" size="sm" color="white" />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    position: 'absolute',
+    left: spacing.xs,
+    bottom: spacing.xs,
+    pointerEvents: 'none',
+  },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  disc: {
+    padding: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.photoScrim,
+  },
+});

@@ -1,0 +1,86 @@
+import {type Task, allowedActions, withTicks} from '@staffroom/protocol';
+import {StyleSheet} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useMe} from 'src/hooks/account/useMe';
+import {useNow} from 'src/hooks/ui/useNow';
+import {sizes, spacing} from 'src/theme';
+
+import {Checklist} from './Checklist';
+import {Section} from './Section';
+import {SentProof} from './SentProof';
+import {StoredPhotos} from './StoredPhotos';
+import {TaskActions} from './TaskActions';
+import {TaskHistory} from './TaskHistory';
+import {TaskNotices} from './TaskNotices';
+import {TaskSummary} from './TaskSummary';
+import {UnsentProof} from './UnsentProof';
+import {useAttempt} from './useAttempt';
+import {useProof} from './useProof';
+import {useTaskEvents} from './useTaskEvents';
+import {useTaskWork} from './useTaskWork';
+
+type Props = {stored: Task};
+
+export function TaskDetail({stored}: Props) {
+  const now = useNow();
+  const actions = allowedActions(stored, useMe());
+  const canTick = actions.includes('tick');
+  const {checked} = useTaskWork(stored.id);
+  const task =
+    checked && canTick
+      ? {...stored, checklist: withTicks(stored.checklist, checked)}
+      : stored;
+  const history = useTaskEvents(task.id);
+  const proof = useProof(task, actions);
+  const sending = useAttempt();
+
+  // The footer stays under the keyboard, where "Mark done" cannot be taken for a comment's button.
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.fieldMultiline}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}>
+        <TaskSummary task={task} now={now} />
+        <TaskNotices task={task} actions={actions} events={history.events} />
+        <SentProof task={task} now={now} />
+        {task.referenceKeys.length > 0 && (
+          <Section title="Reference photos">
+            <StoredPhotos
+              keys={task.referenceKeys}
+              label="Reference photo"
+              title="Reference photo"
+              subtitle={task.title}
+            />
+          </Section>
+        )}
+        {task.checklist.length > 0 && (
+          <Checklist task={task} canTick={canTick} />
+        )}
+        <UnsentProof task={task} proof={proof} isLocked={sending.isBusy} />
+        <TaskHistory
+          task={task}
+          history={history}
+          canComment={actions.includes('comment')}
+          now={now}
+        />
+      </KeyboardAwareScrollView>
+      <TaskActions
+        task={task}
+        actions={actions}
+        proof={proof}
+        sending={sending}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {flex: 1},
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xl,
+  },
+});

@@ -1,0 +1,67 @@
+import {type Task, isOverdue, wasOnTime} from '@staffroom/protocol';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from 'src/components/people/Avatar';
+import {Icon} from 'src/components/text/Icon';
+import {momentLabel} from 'src/helpers/momentLabel';
+import {usePerson} from 'src/hooks/people/usePerson';
+import {colors, radii, spacing} from 'src/theme';
+
+import {UNKNOWN_PERSON, dueLabel} from '../labels';
+import {Fact} from './Fact';
+import {RepeatFact} from './RepeatFact';
+
+type Props = {task: Task; now: number};
+
+export function TaskFacts({task, now}: Props) {
+  const overdue = isOverdue(task, now);
+  const onTime = wasOnTime(task);
+  return (
+    <View style={styles.facts}>
+      <Fact
+        label="Due"
+        value={dueLabel(task, now)}
+        color={overdue ? 'dangerText' : 'text'}
+        picture={
+          <Icon
+            name={overdue ? 'clock-alert-outline' : 'clock-outline'}
+            color={overdue ? 'dangerText' : 'textSecondary'}
+          />
+        }
+      />
+      {!!task.doneAt && (
+        <Fact
+          label="Done"
+          value={`${onTime ? 'On time' : 'Late'} · ${momentLabel(task.doneAt, now)}`}
+          color={onTime ? 'successText' : 'dangerText'}
+          picture={<Icon name="flag-checkered" color="textSecondary" />}
+        />
+      )}
+      <PersonFact label="Assigned to" personId={task.assigneeId} />
+      <PersonFact label="Assigned by" personId={task.creatorId} />
+      {task.repeat && (
+        <RepeatFact repeat={task.repeat} creatorId={task.creatorId} />
+      )}
+    </View>
+  );
+}
+
+function PersonFact({label, personId}: {label: string; personId: string}) {
+  const {displayName = UNKNOWN_PERSON, active = true} =
+    usePerson(personId) ?? {};
+  return (
+    <Fact
+      label={label}
+      value={active ? displayName : `${displayName} (deactivated)`}
+      picture={<Avatar id={personId} name={displayName} size="sm" />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.panel,
+    backgroundColor: colors.fill,
+  },
+});

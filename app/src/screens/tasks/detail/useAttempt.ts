@@ -1,0 +1,23 @@
+import {useRef, useState} from 'react';
+import {problemLabel} from 'src/helpers/problemLabel';
+
+/** Runs one request at a time, and words its failure. */
+export function useAttempt() {
+  const isRunning = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  async function attempt(request: () => Promise<unknown>) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setIsBusy(true);
+    setProblem(undefined);
+    await request().catch((error: unknown) => setProblem(problemLabel(error)));
+    isRunning.current = false;
+    setIsBusy(false);
+  }
+
+  return {attempt, isBusy, problem};
+}
+
+export type Attempt = ReturnType<typeof useAttempt>;
