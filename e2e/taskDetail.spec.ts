@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {Task} from '@staffroom/protocol';
+import type {SyncPage, Task} from '@staffroom/protocol';
 
 import {expect, test} from './support';
 import {
@@ -19,6 +19,7 @@ test('rejecting is blocked without a reason, and with one the manager is told', 
   openWindow,
 }) => {
   const {mia, ana, open, read} = await setUpTask(company, openWindow);
+  const {cursor} = await mia.api<SyncPage>('GET', '/sync');
   const {page} = await open(ana);
   await button(page, 'Reject').click();
   await page.getByRole('textbox', {name: 'Reason'}).fill('   ');
@@ -33,9 +34,11 @@ test('rejecting is blocked without a reason, and with one the manager is told', 
     status: 'rejected',
     rejectReason: 'I am off tomorrow',
   });
-  expect(JSON.stringify(await mia.api('GET', '/sync'))).toMatch(
-    /Ana Costa rejected/,
-  );
+  expect(
+    JSON.stringify(
+      await mia.api('GET', `/sync?cursor=${encodeURIComponent(cursor)}`),
+    ),
+  ).toMatch(/Ana Costa rejected/);
 });
 
 test('Mark done is blocked without a photo, and with one it waits for the upload and succeeds', async ({

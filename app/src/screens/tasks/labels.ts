@@ -1,7 +1,6 @@
 import {
   type RepeatRhythm,
   type Task,
-  type TaskEvent,
   type TaskPriority,
   type TaskStatus,
   isOverdue,
@@ -27,20 +26,6 @@ export const STATUS_LOOKS: Record<TaskStatus, Look> = {
   done: {label: 'Done', tone: 'info', icon: 'check'},
   approved: {label: 'Approved', tone: 'success', icon: 'check-all'},
   cancelled: {label: 'Cancelled', tone: 'neutral', icon: 'cancel'},
-};
-
-export const EVENT_PHRASES: Record<TaskEvent['action'], string> = {
-  create: 'assigned the task',
-  accept: 'accepted it',
-  reject: 'rejected it',
-  done: 'marked it done',
-  approve: 'approved it',
-  reopen: 'reopened it',
-  cancel: 'cancelled it',
-  reassign: 'reassigned it',
-  handOver: 'handed it over',
-  edit: 'edited it',
-  comment: 'commented',
 };
 
 export const RHYTHM_LOOKS: Record<RepeatRhythm, Look> = {
