@@ -147,6 +147,7 @@ export const sizes = {
     tallestBubble: 320,
     shortestBubble: 120,
     tile: 64,
+    field: 88,
     shutter: 72,
     proof: 112,
   },

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DateTimePicker} from 'src/device/DateTimePicker';
 
@@ -8,11 +9,20 @@ type Props = FieldProps & {
   value: string;
   onChange: (value: string) => void;
   earliest?: Date;
+  /** Quick choices, drawn above the picker. */
+  children?: ReactNode;
 };
 
-export function DateTimeField({value, onChange, earliest, ...field}: Props) {
+export function DateTimeField({
+  value,
+  onChange,
+  earliest,
+  children,
+  ...field
+}: Props) {
   return (
     <Field {...field}>
+      {children}
       <View
         style={[fieldBox.idle, styles.box, !!field.error && fieldBox.invalid]}>
         <DateTimePicker

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useErrorSpot} from 'src/components/layout/useScrollToError';
 import {Icon} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
 import {borders, colors, radii, sizes, spacing} from 'src/theme';
@@ -26,8 +27,9 @@ export function Field({
   remaining,
   children,
 }: Props) {
+  const spot = useErrorSpot(!!error);
   return (
-    <View style={styles.field}>
+    <View ref={spot} style={styles.field}>
       <View style={styles.labels}>
         <Text variant="label" style={styles.grow}>
           {label}

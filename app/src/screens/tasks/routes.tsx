@@ -1,8 +1,8 @@
 import type {FeatureRoutes} from 'src/navigation/types';
 
-import {TaskEditorScreen} from './TaskEditorScreen';
 import {TasksScreen} from './TasksScreen';
 import {TaskDetailScreen} from './detail/TaskDetailScreen';
+import {TaskEditorScreen} from './editor/TaskEditorScreen';
 import {useAwaitingCount} from './list/useAwaitingCount';
 import {OverviewScreen} from './overview/OverviewScreen';
 import {PersonTasksScreen} from './overview/PersonTasksScreen';

@@ -1,4 +1,7 @@
+import {hasRole} from '@staffroom/protocol';
 import type {IconName} from 'src/components/text/Icon';
+import {useMe} from 'src/hooks/account/useMe';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import type {ChatEntry} from 'src/redux/live/chatSelectors';
 
 import {useChat} from '../ChatContext';
@@ -15,7 +18,9 @@ type MessageAction = {
 
 /** The rows of a message's menu, in order. A new action is one more item here. */
 export function useMessageActions(entry: ChatEntry) {
-  const {reply, edit} = useChat();
+  const {conversationId, reply, edit} = useChat();
+  const me = useMe();
+  const navigation = useAppNavigation();
   const commands = useMessageCommands(entry);
   const discard = useDiscard();
   const actions: MessageAction[] = [
@@ -36,6 +41,17 @@ export function useMessageActions(entry: ChatEntry) {
       icon: 'pencil-outline',
       isOffered: commands.canRespond && commands.isOwn,
       run: () => edit(entry),
+    },
+    {
+      title: 'Make a task',
+      icon: 'clipboard-plus-outline',
+      isOffered:
+        hasRole(me, 'manager') && entry.id !== null && !entry.isDeleted,
+      run: () =>
+        navigation.navigate('TaskEditor', {
+          conversationId,
+          messageId: entry.id ?? undefined,
+        }),
     },
     {
       title: 'Read status',

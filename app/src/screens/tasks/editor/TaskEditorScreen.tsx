@@ -1,0 +1,63 @@
+import type {Task} from '@staffroom/protocol';
+import {useEffect} from 'react';
+import {failureOf} from 'src/apis/ApiError';
+import {Screen} from 'src/components/layout/Screen';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {ListState} from 'src/components/lists/ListState';
+import {useToast} from 'src/contexts/ToastContext';
+import type {ScreenProps} from 'src/navigation/types';
+
+import {TaskForm} from './TaskForm';
+import {useStart} from './useStart';
+
+type Props = ScreenProps<'TaskEditor'>;
+
+export function TaskEditorScreen({navigation, route: {params = {}}}: Props) {
+  const toast = useToast();
+  const {start, query} = useStart(params);
+  const newTitle = params.copyOf ? 'Copy task' : 'New task';
+  const title = params.taskId ? 'Edit task' : newTitle;
+  const goBack = () => navigation.goBack();
+  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+
+  function leave([task, ...others]: Task[]) {
+    if (!task) return goBack();
+    if (params.taskId) {
+      toast.show('Changes saved');
+      goBack();
+    } else if (others.length > 0) {
+      toast.show(`${others.length + 1} tasks assigned`);
+      goBack();
+    } else {
+      toast.show('Task assigned');
+      navigation.replace('TaskDetail', {taskId: task.id});
+    }
+  }
+
+  if (start)
+    return (
+      <TaskForm title={title} start={start} onBack={goBack} onSaved={leave} />
+    );
+
+  const failure = query.error && failureOf(query.error);
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={goBack} />
+      <ListState
+        loading={query.isFetching}
+        offline={failure?.code === 'offline'}
+        error={failure?.message}
+        onRetry={query.refetch}
+        empty={{
+          icon: 'message-off-outline',
+          title: 'The message is not here',
+          message: 'It was deleted, or is not on this device.',
+          action: {
+            label: 'Start a blank task',
+            onPress: () => navigation.replace('TaskEditor'),
+          },
+        }}
+      />
+    </Screen>
+  );
+}

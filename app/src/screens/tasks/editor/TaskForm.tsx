@@ -1,0 +1,51 @@
+import type {Task} from '@staffroom/protocol';
+import {useWatch} from 'react-hook-form';
+import {Button} from 'src/components/buttons/Button';
+import {Banner} from 'src/components/feedback/Banner';
+import {FormScreen} from 'src/components/layout/FormScreen';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {useMe} from 'src/hooks/account/useMe';
+
+import {TaskFields} from './TaskFields';
+import {whyNotEditable} from './edits';
+import type {Start} from './useStart';
+import {useTaskForm} from './useTaskForm';
+
+type Props = {
+  title: string;
+  start: Start;
+  onBack: () => void;
+  onSaved: (tasks: Task[]) => void;
+};
+
+export function TaskForm({title, start, onBack, onSaved}: Props) {
+  const me = useMe();
+  const {form, photos, submit, seen, conflict} = useTaskForm(start, onSaved);
+  const {errors, isSubmitting, submitCount} = form.formState;
+  const count = useWatch({control: form.control, name: 'assigneeIds'}).length;
+  const obstacle = seen && whyNotEditable(seen, me);
+  const problem = obstacle ?? errors.root?.message;
+  const saveLabel = conflict ? 'Save again' : 'Save changes';
+  const assignLabel = count > 1 ? `Assign ${count} tasks` : 'Assign task';
+
+  return (
+    <FormScreen
+      attempts={submitCount}
+      header={<ScreenHeader title={title} onBack={onBack} />}
+      footer={
+        <>
+          {!!problem && <Banner inset tone="danger" message={problem} />}
+          {!problem && !!conflict && <Banner inset message={conflict} />}
+          <Button
+            label={seen ? saveLabel : assignLabel}
+            loading={isSubmitting || photos.isPreparing}
+            disabled={!!obstacle}
+            onPress={submit}
+          />
+        </>
+      }>
+      {!!start.notice && <Banner inset message={start.notice} />}
+      <TaskFields control={form.control} photos={photos} edited={seen} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {Task} from '@staffroom/protocol';
+import {useState} from 'react';
+import {type FormPhoto, savedPhoto} from 'src/hooks/photos/useFormPhotos';
+import {useNow} from 'src/hooks/ui/useNow';
+import type {ScreenParams} from 'src/navigation/types';
+import {useAppSelector} from 'src/redux/hooks';
+import {type ChatEntry, selectEntry} from 'src/redux/live/chatSelectors';
+import {selectTask, tasksApi} from 'src/redux/tasksApi';
+
+import {
+  type FormValues,
+  blankValues,
+  valuesOf,
+  valuesOfCopy,
+  valuesOfMessage,
+} from './formValues';
+
+/** What the form opens with. */
+export interface Start {
+  values: FormValues;
+  photos?: FormPhoto[];
+  notice?: string;
+  /** Present when editing. */
+  task?: Task;
+}
+
+const editOf = (task: Task): Start => ({
+  task,
+  values: valuesOf(task),
+  photos: task.referenceKeys.map(savedPhoto),
+  notice: task.repeat
+    ? 'Changes apply to this task only, not to later ones of its repeat.'
+    : undefined,
+});
+
+const copyOfTask = (task: Task, now: number): Start => ({
+  values: valuesOfCopy(task, now),
+  photos: task.referenceKeys.map(savedPhoto),
+});
+
+const fromMessage = ({text, photo}: ChatEntry, now: number): Start => ({
+  values: valuesOfMessage(text, now),
+  // Without a key of its own it is uploaded afresh, so the chat's photo stays the chat's.
+  photos: photo?.key
+    ? [{photo: {key: photo.key, width: photo.width, height: photo.height}}]
+    : [],
+  notice:
+    'All staff can see tasks. They will see what is in this form, and nothing else of the chat.',
+});
+
+/** Finds the task or message that the route names. Once found it stays, whatever becomes of the original. */
+export function useStart({
+  taskId,
+  copyOf,
+  conversationId = '',
+  messageId,
+}: NonNullable<ScreenParams['TaskEditor']>) {
+  const now = useNow();
+  const [start, setStart] = useState<Start>();
+  const sourceId = start ? undefined : (taskId ?? copyOf);
+  const query = tasksApi.useTaskQuery(sourceId ?? skipToken);
+  const task = useAppSelector(state =>
+    sourceId ? selectTask(state, sourceId) : undefined,
+  );
+  const message = useAppSelector(state =>
+    messageId && !start
+      ? selectEntry(state, conversationId, messageId)
+      : undefined,
+  );
+
+  if (task) setStart(taskId ? editOf(task) : copyOfTask(task, now));
+  else if (message && !message.isDeleted) setStart(fromMessage(message, now));
+  else if (!start && !sourceId && !messageId)
+    setStart({values: blankValues(now)});
+
+  return {start, query};
+}
