@@ -42,7 +42,8 @@ test('a manager hands out a task and sees it accepted, live on both screens', as
   await manager.getByRole('textbox', {name: 'Title'}).fill(TITLE);
   await manager.getByRole('button', {name: /^Assignee/}).click();
   await manager.getByRole('searchbox', {name: 'Search people'}).fill('ANA');
-  await manager.getByRole('button', {name: /Ana Costa/}).click();
+  await manager.getByRole('checkbox', {name: 'Ana Costa'}).click();
+  await manager.getByRole('button', {name: /^Done/}).click();
   await manager.getByRole('radio', {name: 'High'}).click();
   await button(manager, 'Assign task').click();
   await expect(manager.getByText('Mia Chen assigned the task')).toBeVisible();
