@@ -1,5 +1,9 @@
 import type {ExpoConfig} from 'expo/config';
-import {AndroidConfig, withGradleProperties} from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 const applicationId = process.env.APP_ID ?? 'app.staffroom';
 
@@ -19,6 +23,7 @@ const config: ExpoConfig = {
   android: {package: applicationId, allowBackup: false},
   web: {bundler: 'metro', output: 'single'},
   plugins: [
+    'expo-notifications',
     [
       'expo-camera',
       {cameraPermission, microphonePermission, barcodeScannerEnabled: false},
@@ -40,8 +45,18 @@ const config: ExpoConfig = {
   },
 };
 
+// expo-notifications links Firebase Messaging, which would register with Google unasked.
+const withoutHostedPush = withAndroidManifest(config, manifest => {
+  AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults),
+    'firebase_messaging_auto_init_enabled',
+    'false',
+  );
+  return manifest;
+});
+
 // Android gives AsyncStorage 6 MB unless told otherwise, and a full store could not queue a message.
-export default withGradleProperties(config, gradle => {
+export default withGradleProperties(withoutHostedPush, gradle => {
   AndroidConfig.BuildProperties.updateAndroidBuildProperty(
     gradle.modResults,
     'AsyncStorage_db_size_in_MB',

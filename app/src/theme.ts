@@ -165,6 +165,7 @@ export const opacities = {pressed: 0.6, held: 0.85, disabled: 0.4} as const;
 export const durations = {
   toast: 3500,
   longToast: 6000,
+  alert: 5000,
   longPress: 350,
   highlight: 2500,
 } as const;

@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {OverlayProviders} from 'src/contexts/OverlayProviders';
 import {selectAuthStatus, selectUser} from 'src/redux/authSlice';
@@ -7,6 +8,7 @@ import {useAppSelector} from 'src/redux/hooks';
 import {colors} from 'src/theme';
 
 import {TabNavigator} from './TabNavigator';
+import {Alerts} from './components/Alerts';
 import {WithOfflineNotice} from './components/WithOfflineNotice';
 import {navigationRef} from './navigationRef';
 import {screensFor} from './routes';
@@ -24,6 +26,7 @@ export function RootNavigator() {
   const status = useAppSelector(selectAuthStatus);
   const user = useAppSelector(selectUser);
   const links = useLinks(user);
+  const [readyFor, setReadyFor] = useState<string>();
   if (status === 'starting') return null;
 
   return (
@@ -33,6 +36,10 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={theme}
       {...links}
+      onReady={() => {
+        links.onReady();
+        setReadyFor(user?.id);
+      }}
       documentTitle={{
         formatter: (options, route) =>
           `${String(options?.title ?? route?.name ?? '')} · Staffroom`,
@@ -52,6 +59,7 @@ export function RootNavigator() {
             ))}
           </Stack.Navigator>
         </WithOfflineNotice>
+        {user && readyFor === user.id && <Alerts />}
       </OverlayProviders>
     </NavigationContainer>
   );

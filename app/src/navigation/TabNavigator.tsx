@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {Screen} from 'src/components/layout/Screen';
 
+import {AlertsOffer} from './components/AlertsOffer';
 import {TabBar} from './components/TabBar';
 import {TabHeader} from './components/TabHeader';
 import {tabs} from './routes';
@@ -17,6 +18,7 @@ export function TabNavigator() {
       screenLayout={({route, children}) => (
         <Screen inTabs>
           <TabHeader title={route.name} />
+          <AlertsOffer />
           {children}
         </Screen>
       )}>

@@ -5,6 +5,7 @@ import {watchForeground} from 'src/device/foreground';
 import {watchNetwork} from 'src/device/network';
 import {fixedServerUrl} from 'src/device/serverUrl';
 
+import {startAlerts} from './alerts';
 import {api} from './api';
 import {
   selectServerUrl,
@@ -44,6 +45,7 @@ export function startStore() {
     dispatch(started(fixedServerUrl));
     startLive(store);
     sendTaskWork(store);
+    startAlerts(store);
   });
   return store;
 }

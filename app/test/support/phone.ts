@@ -35,3 +35,4 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async ({service}: any) => entries.delete(service),
   };
 });
+jest.mock('expo-notifications', () => require('./notifications'));

@@ -7,6 +7,7 @@ import {PersonSummary} from 'src/components/people/PersonSummary';
 import {useMe} from 'src/hooks/account/useMe';
 import type {ScreenProps} from 'src/navigation/types';
 
+import {AlertsRow} from './components/AlertsRow';
 import {useSignOut} from './hooks/useSignOut';
 
 export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
@@ -17,6 +18,7 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
       <ScreenHeader title="Profile" onBack={() => navigation.goBack()} />
       <ScrollView>
         <PersonSummary person={me} />
+        <AlertsRow />
         {hasRole(me, 'superAdmin') && (
           <ListRow
             chevron

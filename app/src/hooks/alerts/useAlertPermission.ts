@@ -1,0 +1,24 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import type {AlertPermission} from 'src/device/alert';
+import {watchForeground} from 'src/device/foreground';
+import {notifier} from 'src/device/notifier';
+import {pushGateway} from 'src/redux/alerts';
+
+/** Looks again whenever the person may be back from the settings, or from another screen's question. */
+export function useAlertPermission() {
+  const [permission, setPermission] = useState<AlertPermission>();
+  const look = useCallback(
+    () => void notifier.permission().then(setPermission),
+    [],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      look();
+      return watchForeground(look);
+    }, [look]),
+  );
+
+  return {permission, ask: () => void pushGateway().register().finally(look)};
+}

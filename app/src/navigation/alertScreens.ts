@@ -1,0 +1,52 @@
+import {StackActions} from '@react-navigation/native';
+import type {Alert, AlertCategory} from 'src/device/alert';
+
+import {navigationRef} from './navigationRef';
+import {showConversation} from './showConversation';
+import type {TabName} from './types';
+
+interface Destination {
+  open(id: string): void;
+  /** The screen in front shows this news already. */
+  isShowing(id: string): boolean;
+}
+
+function isTaskOpen(taskId: string) {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === 'TaskDetail' && route.params.taskId === taskId;
+}
+
+function isChatOpen(id: string) {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === 'Conversation' && route.params.conversationId === id;
+}
+
+const isOnTab = (tab: TabName) =>
+  String(navigationRef.getCurrentRoute()?.name) === tab;
+
+const TARGETS: Record<NonNullable<Alert['target']>['kind'], Destination> = {
+  task: {
+    isShowing: isTaskOpen,
+    open(taskId) {
+      if (isTaskOpen(taskId)) return;
+      navigationRef.dispatch(StackActions.push('TaskDetail', {taskId}));
+    },
+  },
+  chat: {
+    isShowing: id => isOnTab('Chats') || isChatOpen(id),
+    open(conversationId) {
+      if (!isChatOpen(conversationId)) showConversation({conversationId});
+    },
+  },
+};
+
+/** Where a summary leads. */
+const LISTS: Record<AlertCategory, TabName> = {tasks: 'Tasks', chat: 'Chats'};
+
+export function openAlert({target, category}: Alert) {
+  if (target) TARGETS[target.kind].open(target.id);
+  else navigationRef.navigate('Tabs', {screen: LISTS[category]}, {pop: true});
+}
+
+export const isAlertOnScreen = ({target, category}: Alert) =>
+  target ? TARGETS[target.kind].isShowing(target.id) : isOnTab(LISTS[category]);

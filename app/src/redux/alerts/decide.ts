@@ -1,0 +1,81 @@
+import type {FrameOf, ServerFrame} from '@staffroom/protocol';
+import type {Alert, AlertCategory} from 'src/device/alert';
+
+import type {LiveState} from '../live/reducers';
+import {chatAlert} from './chatAlerts';
+
+export type News = FrameOf<ServerFrame, 'notification' | 'message.new'>;
+
+/** Of one category at once. The in-app banner has room for one. */
+const MOST_NOTIFICATIONS = 3;
+const NAMES_IN_SUMMARY = 3;
+
+const SUMMARIES: Record<
+  AlertCategory,
+  {title: (count: number) => string; nameOf: (alert: Alert) => string}
+> = {
+  tasks: {title: count => `News on ${count} tasks`, nameOf: ({body}) => body},
+  chat: {
+    title: count => `New messages in ${count} chats`,
+    nameOf: ({title}) => title,
+  },
+};
+
+export const idOf = (news: News) =>
+  Number(news.type === 'notification' ? news.id : news.message.id);
+
+function alertFor(state: LiveState, news: News): Alert | null {
+  if (news.type === 'message.new') return chatAlert(state, news.message);
+  const {category, title, body, target} = news;
+  return {
+    key: `${target.kind}/${target.id}`,
+    userId: state.chat.viewerId,
+    category,
+    title,
+    body,
+    target,
+    messages: [],
+  };
+}
+
+/** Every alert passes here, so this is where a person's choices for a category belong. */
+const isWanted = (state: LiveState, {target}: Alert, isInFront: boolean) =>
+  !(isInFront && target?.kind === 'chat' && target.id === state.chat.openId);
+
+function sumUp(alerts: Alert[], {category, userId}: Alert): Alert {
+  const {title, nameOf} = SUMMARIES[category];
+  const named = alerts.slice(-NAMES_IN_SUMMARY).reverse().map(nameOf);
+  const rest = alerts.length - named.length;
+  return {
+    key: category,
+    userId,
+    category,
+    title: title(alerts.length),
+    body: named.join(', ') + (rest > 0 ? ` and ${rest} more` : ''),
+    target: null,
+    messages: alerts.flatMap(alert => alert.messages),
+  };
+}
+
+/** One alert for each chat or record, with its latest news. Too many become one for their category. */
+export function decideAlerts(
+  state: LiveState,
+  news: News[],
+  isInFront: boolean,
+) {
+  const latest = new Map<string, Alert>();
+  for (const item of [...news].sort((a, b) => idOf(a) - idOf(b))) {
+    const alert = alertFor(state, item);
+    if (alert && isWanted(state, alert, isInFront)) {
+      latest.delete(alert.key);
+      latest.set(alert.key, alert);
+    }
+  }
+  const all = [...latest.values()];
+  const most = isInFront ? 1 : MOST_NOTIFICATIONS;
+  return Object.keys(SUMMARIES).flatMap(category => {
+    const alerts = all.filter(alert => alert.category === category);
+    const oneTooMany = alerts[most];
+    return oneTooMany ? sumUp(alerts, oneTooMany) : alerts;
+  });
+}
