@@ -28,8 +28,9 @@ afterAll(() => server.stop());
 
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name: RegExp) =>
+async function press(name: RegExp) {
   fireEvent.press((await screen.findAllByRole('button', {name})).at(-1)!);
+}
 
 /** Calls the server as someone who is not on this phone. */
 async function post(path: string, body: object, token?: string | null) {
