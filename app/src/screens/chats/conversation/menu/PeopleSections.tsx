@@ -1,6 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
 import type {User} from '@staffroom/protocol';
-import {StyleSheet} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {ListRow} from 'src/components/lists/ListRow';
 import {Avatar} from 'src/components/people/Avatar';
 import {Text} from 'src/components/text/Text';
@@ -22,12 +21,11 @@ export function PeopleSections({sections}: Props) {
         .map(person => ({title, person})),
     ];
   });
+  // FlashList reuses rows out of order, so a screen reader would hear names under the wrong heading.
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={({title, person}) => `${title}/${person?.id ?? ''}`}
-      getItemType={row => typeof row.person}
-      maintainVisibleContentPosition={{disabled: true}}
       renderItem={({item: {title, person}}) =>
         person ? (
           <Person {...person} />
