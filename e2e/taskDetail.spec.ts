@@ -158,11 +158,12 @@ test('a failed upload is tried again, and so is a photo that the server has lost
 }) => {
   const {ana, act, open, read} = await setUpTask(company, openWindow);
   await act(ana, 'accept');
-  const {page} = await open(ana);
+  const {page} = await open(ana, {viewport: {width: 320, height: 480}});
   const answerOnce = (status: number, json: object) =>
     page.route('**/media', route => route.fulfill({status, json}), {times: 1});
   await answerOnce(422, {code: 'refused', message: 'The photo was cut short'});
   await addProof(page, 'red');
+  await expect(ownPhotos(page)).toBeInViewport();
   await shown(page, 'The photo was cut short');
 
   const lostKey = crypto.randomUUID();
@@ -272,7 +273,7 @@ test('a rejected task is reassigned, handed over, stopped from repeating and can
 
   const {page: heir} = await open(lena);
   await button(heir, 'Stop repeating').click();
-  await button(heir, 'Stop').click();
+  await button(heir, 'Stop repeating').last().click();
   await expect(button(heir, 'Stop repeating')).toHaveCount(0);
   await button(heir, 'More actions').click();
   await heir.getByRole('button', {name: 'Cancel task'}).click();

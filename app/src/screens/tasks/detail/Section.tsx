@@ -1,13 +1,21 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Text} from 'src/components/text/Text';
 import {spacing} from 'src/theme';
 
-type Props = {title: string; aside?: string; children: ReactNode};
+type Props = Pick<ViewProps, 'onLayout'> & {
+  title: string;
+  aside?: string;
+  children: ReactNode;
+};
 
-export function Section({title, aside, children}: Props) {
+export function Section({title, aside, onLayout, children}: Props) {
   return (
-    <View role="group" aria-label={title} style={styles.section}>
+    <View
+      role="group"
+      aria-label={title}
+      onLayout={onLayout}
+      style={styles.section}>
       <View style={styles.heading}>
         <Text role="heading" variant="strong">
           {title}

@@ -9,7 +9,7 @@ import {useSheet} from 'src/contexts/SheetContext';
 import {useMe} from 'src/hooks/account/useMe';
 import {usePerson} from 'src/hooks/people/usePerson';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
-import {spacing} from 'src/theme';
+import {borders, colors, spacing} from 'src/theme';
 
 import {ActionProblem} from './ActionProblem';
 import type {Attempt} from './useAttempt';
@@ -78,60 +78,63 @@ export function TaskActions({task, actions, proof, sending}: Props) {
   const cannotAct = offline || isBusy;
 
   return (
-    <ScreenFooter>
-      <ActionProblem
-        problem={(triedVersion === task.version && proof.obstacle) || problem}
-      />
-      <View style={styles.row}>
-        {first && main && (
-          <IconButton
-            icon="dots-horizontal"
-            label={MORE}
-            disabled={cannotAct}
-            onPress={showMore}
-          />
-        )}
-        {first && !main && (
-          <Button
-            {...secondary}
-            {...(rest.length === 1
-              ? buttons[first]
-              : {label: MORE, onPress: showMore})}
-            loading={isBusy}
-            disabled={offline}
-          />
-        )}
-        {refusal && (
-          <Button
-            {...secondary}
-            label={buttons[refusal].label}
-            disabled={cannotAct}
-            onPress={buttons[refusal].onPress}
-          />
-        )}
-        {main === 'done' && proof.hasRoom && (
-          <Button
-            {...secondary}
-            label="Add photo"
-            disabled={isBusy || proof.isPreparing}
-            onPress={proof.add}
-          />
-        )}
-        {main && (
-          <Button
-            label={buttons[main].label}
-            loading={isBusy}
-            disabled={offline || proof.isPreparing}
-            onPress={buttons[main].onPress}
-            style={styles.button}
-          />
-        )}
-      </View>
-    </ScreenFooter>
+    <View style={styles.footer}>
+      <ScreenFooter>
+        <ActionProblem
+          problem={(triedVersion === task.version && proof.obstacle) || problem}
+        />
+        <View style={styles.row}>
+          {first && main && (
+            <IconButton
+              icon="dots-horizontal"
+              label={MORE}
+              disabled={cannotAct}
+              onPress={showMore}
+            />
+          )}
+          {first && !main && (
+            <Button
+              {...secondary}
+              {...(rest.length === 1
+                ? buttons[first]
+                : {label: MORE, onPress: showMore})}
+              loading={isBusy}
+              disabled={offline}
+            />
+          )}
+          {refusal && (
+            <Button
+              {...secondary}
+              label={buttons[refusal].label}
+              disabled={cannotAct}
+              onPress={buttons[refusal].onPress}
+            />
+          )}
+          {main === 'done' && proof.hasRoom && (
+            <Button
+              {...secondary}
+              label="Add photo"
+              disabled={isBusy || proof.isPreparing}
+              onPress={proof.add}
+            />
+          )}
+          {main && (
+            <Button
+              label={buttons[main].label}
+              loading={isBusy}
+              disabled={offline || proof.isPreparing}
+              onPress={buttons[main].onPress}
+              style={styles.button}
+            />
+          )}
+        </View>
+      </ScreenFooter>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: {borderTopWidth: borders.thin, borderColor: colors.divider},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   button: {flex: 1, paddingHorizontal: spacing.sm},
 });

@@ -1,4 +1,5 @@
 import {type Task, allowedActions, withTicks} from '@staffroom/protocol';
+import {type ComponentRef, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useMe} from 'src/hooks/account/useMe';
@@ -31,13 +32,18 @@ export function TaskDetail({stored}: Props) {
       ? {...stored, checklist: withTicks(stored.checklist, checked)}
       : stored;
   const history = useTaskEvents(task.id);
-  const proof = useProof(task, actions);
+  const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const proofTop = useRef(0);
+  const proof = useProof(task, actions, () =>
+    scroller.current?.scrollTo({y: proofTop.current}),
+  );
   const sending = useAttempt();
 
   // The footer stays under the keyboard, where "Mark done" cannot be taken for a comment's button.
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={sizes.fieldMultiline}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
@@ -58,7 +64,12 @@ export function TaskDetail({stored}: Props) {
         {task.checklist.length > 0 && (
           <Checklist task={task} canTick={canTick} />
         )}
-        <UnsentProof task={task} proof={proof} isLocked={sending.isBusy} />
+        <UnsentProof
+          task={task}
+          proof={proof}
+          isLocked={sending.isBusy}
+          onPlaced={top => (proofTop.current = top)}
+        />
         <TaskHistory
           task={task}
           history={history}

@@ -24,9 +24,14 @@ import {tileStyles} from './tileStyles';
 import type {Proof} from './useProof';
 import {useTaskWork} from './useTaskWork';
 
-type Props = {task: Task; proof: Proof; isLocked: boolean};
+type Props = {
+  task: Task;
+  proof: Proof;
+  isLocked: boolean;
+  onPlaced: (top: number) => void;
+};
 
-export function UnsentProof({task, proof, isLocked}: Props) {
+export function UnsentProof({task, proof, isLocked, onPlaced}: Props) {
   const dispatch = useAppDispatch();
   const dialog = useDialog();
   const viewer = usePhotoViewer();
@@ -72,6 +77,7 @@ export function UnsentProof({task, proof, isLocked}: Props) {
 
   return (
     <Section
+      onLayout={({nativeEvent}) => onPlaced(nativeEvent.layout.y)}
       title={isWanted ? 'Proof' : 'Your unsent photos'}
       aside={isWanted ? `${photos.length} of ${LIMITS.taskPhotos}` : undefined}>
       <View style={tileStyles.grid}>

@@ -15,14 +15,21 @@ import type {SendCommand} from './useTaskCommand';
 import {useTaskWork} from './useTaskWork';
 
 /** Collecting a task's proof, and handing it in. */
-export function useProof(task: Task, actions: TaskAction[]) {
+export function useProof(
+  task: Task,
+  actions: TaskAction[],
+  onAdded: () => void,
+) {
   const store = useAppStore();
   const {place, photos} = useTaskWork(task.id);
   const room = LIMITS.taskPhotos - photos.length;
   const picker = usePhotoPicker({
     place: `task/${task.id}`,
     max: room,
-    onPicked: added => store.dispatch(proofAdded({...place, photos: added})),
+    onPicked: added => {
+      store.dispatch(proofAdded({...place, photos: added}));
+      onAdded();
+    },
   });
 
   async function handIn(send: SendCommand) {

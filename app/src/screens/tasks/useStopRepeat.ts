@@ -1,0 +1,25 @@
+import {useDialog} from 'src/contexts/DialogContext';
+import {useToast} from 'src/contexts/ToastContext';
+import {problemLabel} from 'src/helpers/problemLabel';
+import {tasksApi} from 'src/redux/tasksApi';
+
+/** Asks first, saying `consequence`. */
+export function useStopRepeat(repeatId: string, consequence: string) {
+  const dialog = useDialog();
+  const toast = useToast();
+  const [stopRepeat, {isLoading}] = tasksApi.useStopRepeatMutation();
+
+  async function stop() {
+    const confirmed = await dialog.confirm({
+      title: 'Stop repeating?',
+      message: `${consequence} The tasks already made stay.`,
+      confirmLabel: 'Stop repeating',
+    });
+    if (!confirmed) return;
+    const {error} = await stopRepeat(repeatId);
+    if (error) toast.error(problemLabel(error));
+    else toast.show('Repeat stopped');
+  }
+
+  return {stop: () => void stop(), isLoading};
+}
