@@ -11,6 +11,9 @@ export const timeField = z.iso.datetime({
   error: 'Give a date and time with its zone, such as 2027-01-31T09:00:00Z',
 });
 
+/** A yes or no in a query string. */
+export const flagParam = z.stringbool();
+
 export const searchField = optionalText('Search', LIMITS.searchQuery);
 
 export const pageQuery = z.object({

@@ -25,6 +25,14 @@ export const topicSchema = z.enum([
   'tasks',
   /** A task of which you are, or just were, the creator or assignee. */
   'myTasks',
+  'announcements',
+  /** An event that you can see, or your own answer to one. */
+  'events',
+  /** Anyone's answer to an event that you can see. */
+  'rsvps',
+  'recognition',
+  'locations',
+  'alertSettings',
 ]);
 export type Topic = z.infer<typeof topicSchema>;
 

@@ -1,4 +1,6 @@
+export * from './announcements';
 export * from './auth';
+export * from './calendar';
 export * from './chat/conversations';
 export * from './chat/endpoints';
 export * from './chat/frames';
@@ -10,8 +12,10 @@ export * from './fields';
 export * from './frames';
 export * from './health';
 export * from './limits';
+export * from './locations';
 export * from './media';
 export * from './notifications';
+export * from './recognition';
 export * from './roles';
 export * from './sync';
 export * from './tasks/endpoints';

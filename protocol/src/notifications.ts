@@ -1,8 +1,24 @@
 import {z} from 'zod';
 
+import type {Endpoint} from './endpoint';
+
+/** Those that a person can switch off. Calls always ring. */
+export const ALERT_CATEGORIES = [
+  'chat',
+  'tasks',
+  'announcements',
+  'calendar',
+  'recognition',
+] as const;
+const alertCategorySchema = z.enum(ALERT_CATEGORIES);
+export type AlertCategory = z.infer<typeof alertCategorySchema>;
+
+const alertSettingsSchema = z.record(alertCategorySchema, z.boolean());
+export type AlertSettings = z.infer<typeof alertSettingsSchema>;
+
 /** The record that a tap opens. */
 export const notificationTargetSchema = z.object({
-  kind: z.enum(['task']),
+  kind: z.enum(['task', 'announcement', 'event', 'recognition']),
   id: z.string(),
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
@@ -11,10 +27,28 @@ export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 export const notificationFrame = z.object({
   type: z.literal('notification'),
   id: z.string(),
-  category: z.enum(['tasks']),
+  category: alertCategorySchema.exclude(['chat']),
   title: z.string(),
   body: z.string(),
   target: notificationTargetSchema,
   at: z.string(),
 });
 export type NotificationFrame = z.infer<typeof notificationFrame>;
+
+export const alertEndpoints = {
+  settings: {
+    method: 'GET',
+    path: '/me/alerts',
+    summary: 'Which categories alert you',
+    access: 'employee',
+    reply: alertSettingsSchema,
+  },
+  changeSettings: {
+    method: 'PATCH',
+    path: '/me/alerts',
+    summary: 'Switch categories on or off, on all your devices',
+    access: 'employee',
+    body: z.partialRecord(alertCategorySchema, z.boolean()),
+    reply: alertSettingsSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -13,3 +13,9 @@ export const ROLE_LABELS: Record<Role, string> = {
 
 export const hasRole = (user: {role: Role}, least: Role) =>
   ROLES.indexOf(user.role) >= ROLES.indexOf(least);
+
+/** Who may change a record that someone made. */
+export const isOwnerOrSuperAdmin = (
+  user: {id: string; role: Role},
+  ownerId: string,
+) => user.id === ownerId || hasRole(user, 'superAdmin');

@@ -1,7 +1,14 @@
 import {z} from 'zod';
 
 import type {Endpoint} from './endpoint';
-import {emptyReply, idParams, pageOf, pageQuery, searchField} from './fields';
+import {
+  emptyReply,
+  idField,
+  idParams,
+  pageOf,
+  pageQuery,
+  searchField,
+} from './fields';
 import {LIMITS} from './limits';
 import {roleSchema} from './roles';
 import {requiredLine} from './text';
@@ -62,6 +69,16 @@ export const userEndpoints = {
     path: '/me',
     summary: 'The signed-in person',
     access: 'employee',
+    reply: userSchema,
+  },
+  changeMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change your name or photo',
+    access: 'employee',
+    body: z
+      .object({displayName: displayNameField, photoKey: idField.nullable()})
+      .partial(),
     reply: userSchema,
   },
   list: {

@@ -5,14 +5,9 @@ import {
   UNREAD_IDS_CAP,
 } from '@staffroom/protocol';
 import {sql} from 'kysely';
-import {z} from 'zod';
 
 import {isoTime} from '../platform/clock';
-import {
-  decodeSortKey,
-  encodeSortKey,
-  toPage,
-} from '../platform/database/paging';
+import {encodeSortKey, numberBelow, toPage} from '../platform/database/paging';
 import type {Db} from '../platform/database/tables';
 import {notFound} from '../platform/refusal';
 import {toMessage} from './messages';
@@ -128,9 +123,7 @@ export async function listConversations(
   viewerId: string,
   {cursor, limit}: {cursor?: string; limit: number},
 ) {
-  const [before] = cursor
-    ? decodeSortKey(cursor, z.tuple([z.int()]))
-    : [Number.MAX_SAFE_INTEGER];
+  const before = numberBelow(cursor);
   const activity = sql<number>`coalesce(${lastMessageId}, "me"."joinedAfterId")`;
   const rows = await db
     .selectFrom('members as me')

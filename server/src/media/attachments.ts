@@ -83,6 +83,21 @@ export async function detach(
     .execute();
 }
 
+/** For a record that shows one photo or none. `undefined` leaves it as it is. Returns the key now shown. */
+export async function replacePhoto(
+  change: Change,
+  userId: string,
+  {from, to = from}: {from: string | null; to: string | null | undefined},
+  holder: Omit<Attachment, 'key'> & {field: string},
+) {
+  if (to && to !== from) await attachOwn(change, userId, [to], holder);
+  if (from && to !== from) await detach(change, {key: from, ...holder});
+  return to;
+}
+
+/** The viewers of a photo on a record that all staff can see. */
+export const allStaff = () => Promise.resolve(true);
+
 export async function canSeePhoto(
   db: Db,
   features: Feature[],

@@ -25,6 +25,7 @@ async function receiveFile(request: FastifyRequest) {
     LIMITS.photoBytes + FORM_OVERHEAD_BYTES
   )
     throw tooLarge();
+  if (!request.isMultipart()) throw noFile();
   const limits = {
     fileSize: LIMITS.photoBytes,
     files: 1,

@@ -1,10 +1,21 @@
+import {alertEndpoints} from '@staffroom/protocol';
+
 import {DAY, HOUR} from '../platform/clock';
 import type {Feature, Platform} from '../platform/feature';
 import {newNotifications} from './notify';
+import {changeAlertSettings, readAlertSettings} from './settings';
 
 const KEPT_MS = 30 * DAY;
 
 export const notifications = ({store}: Platform): Feature => ({
+  routes({handle, write}) {
+    handle(alertEndpoints.settings, ({caller}) =>
+      readAlertSettings(store.db, caller.id),
+    );
+    write(alertEndpoints.changeSettings, (change, {caller, body}) =>
+      changeAlertSettings(change, caller.id, body),
+    );
+  },
   changes: [newNotifications],
   jobs: [
     {

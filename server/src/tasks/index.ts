@@ -4,6 +4,7 @@ import {addDays} from 'date-fns/addDays';
 import {startOfDay} from 'date-fns/startOfDay';
 import {Readable} from 'node:stream';
 
+import {allStaff} from '../media/attachments';
 import {SECOND} from '../platform/clock';
 import type {Feature, Platform} from '../platform/feature';
 import {whenDue} from '../platform/jobs';
@@ -22,9 +23,6 @@ import {getTask} from './tasks';
 
 const EXPORTS_PER_MINUTE = 20;
 const SEARCHES_PER_MINUTE = 120;
-
-// All staff see the team's tasks, and so their photos.
-const allStaff = () => Promise.resolve(true);
 
 export function tasks(platform: Platform): Feature {
   const {store, clock, config} = platform;

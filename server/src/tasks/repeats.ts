@@ -1,4 +1,9 @@
-import {type TaskDetails, type TaskRepeat, hasRole} from '@staffroom/protocol';
+import {
+  type TaskDetails,
+  type TaskRepeat,
+  hasRole,
+  isOwnerOrSuperAdmin,
+} from '@staffroom/protocol';
 
 import {getUser} from '../accounts/users';
 import {isoTime} from '../platform/clock';
@@ -70,7 +75,7 @@ export async function stopRepeat(change: Change, actor: Actor, id: string) {
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) return;
-  if (row.creatorId !== actor.id && !hasRole(actor, 'superAdmin')) {
+  if (!isOwnerOrSuperAdmin(actor, row.creatorId)) {
     throw new Refusal(
       'refused',
       'Only its creator or a super admin can stop a repeat',

@@ -1,5 +1,5 @@
 import type {Page} from '@staffroom/protocol';
-import type {z} from 'zod';
+import {z} from 'zod';
 
 import {invalidField} from '../refusal';
 
@@ -31,3 +31,9 @@ export function decodeSortKey<Key>(cursor: string, shape: z.ZodType<Key>) {
     throw invalidField('cursor', 'Not a cursor of this list');
   }
 }
+
+/** For a list that runs from the highest number down: the number that the next page lies below. */
+export const numberBelow = (cursor: string | undefined) =>
+  cursor
+    ? decodeSortKey(cursor, z.tuple([z.int()]))[0]
+    : Number.MAX_SAFE_INTEGER;

@@ -1,9 +1,13 @@
 import {accounts} from './accounts';
+import {announcements} from './announcements';
+import {calendar} from './calendar';
 import {chat} from './chat';
+import {locations} from './locations';
 import {media} from './media';
 import type {Migration} from './migration';
 import {notifications} from './notifications';
 import {platform} from './platform';
+import {recognition} from './recognition';
 import {tasks} from './tasks';
 
 /** Applied in the order of their names. One that has been released is never changed. */
@@ -14,4 +18,8 @@ export const migrations: Record<string, Migration> = {
   '004-media': media,
   '005-notifications': notifications,
   '006-tasks': tasks,
+  '007-announcements': announcements,
+  '008-calendar': calendar,
+  '009-recognition': recognition,
+  '010-locations': locations,
 };

@@ -1,4 +1,4 @@
-import {type Migration, primary, required} from './migration';
+import {type Migration, primary, refersTo, required} from './migration';
 
 export const notifications: Migration = async ({schema}) => {
   await schema
@@ -18,5 +18,12 @@ export const notifications: Migration = async ({schema}) => {
     .createIndex('notificationsByAge')
     .on('notifications')
     .column('at')
+    .execute();
+
+  await schema
+    .createTable('silencedAlerts')
+    .addColumn('userId', 'text', refersTo('users.id'))
+    .addColumn('category', 'text', required)
+    .addPrimaryKeyConstraint('silencedAlertsKey', ['userId', 'category'])
     .execute();
 };

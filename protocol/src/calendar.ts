@@ -1,0 +1,155 @@
+import {z} from 'zod';
+
+import type {Endpoint} from './endpoint';
+import {
+  flagParam,
+  idField,
+  idParams,
+  pageOf,
+  pageQuery,
+  timeField,
+} from './fields';
+import {LIMITS} from './limits';
+import {optionalText, requiredLine} from './text';
+
+export const EVENT_TYPES = ['shift', 'meeting', 'event'] as const;
+const eventTypeSchema = z.enum(EVENT_TYPES);
+export type EventType = z.infer<typeof eventTypeSchema>;
+
+export const RSVP_ANSWERS = ['going', 'maybe', 'no'] as const;
+const rsvpAnswerSchema = z.enum(RSVP_ANSWERS);
+export type RsvpAnswer = z.infer<typeof rsvpAnswerSchema>;
+
+export const REMINDER_MINUTES = [15, 60, 1440] as const;
+
+export const eventInputSchema = z.object({
+  type: eventTypeSchema,
+  title: requiredLine('Title', LIMITS.eventTitle),
+  startAt: timeField,
+  endAt: timeField,
+  location: optionalText('Location', LIMITS.eventLocation).nullish(),
+  inviteeIds: z.union([
+    z.literal('all'),
+    z
+      .array(idField)
+      .overwrite(ids => [...new Set(ids)])
+      .min(1, 'Choose who is invited')
+      .max(
+        LIMITS.invitees,
+        `Choose at most ${LIMITS.invitees} people, or everyone`,
+      ),
+  ]),
+  reminderMinutes: z.literal(REMINDER_MINUTES).nullish(),
+});
+export type EventInput = z.infer<typeof eventInputSchema>;
+
+/** What is wrong with the end, if anything. */
+export function eventEndProblem({
+  startAt,
+  endAt,
+}: Pick<EventInput, 'startAt' | 'endAt'>) {
+  const days = (Date.parse(endAt) - Date.parse(startAt)) / 86_400_000;
+  if (days <= 0) return 'The end must be after the start';
+  return days > LIMITS.eventDays
+    ? `An event can last at most ${LIMITS.eventDays} days`
+    : undefined;
+}
+
+export const calendarEventSchema = z.object({
+  id: z.string(),
+  type: eventTypeSchema,
+  title: z.string(),
+  startAt: z.string(),
+  endAt: z.string(),
+  location: z.string().nullable(),
+  inviteeIds: z.union([z.literal('all'), z.array(z.string())]),
+  reminderMinutes: z.literal(REMINDER_MINUTES).nullable(),
+  createdBy: z.string(),
+  /** A cancelled event leaves every list, but can still be opened from its notification. */
+  cancelled: z.boolean(),
+  goingCount: z.number(),
+  maybeCount: z.number(),
+  myAnswer: rsvpAnswerSchema.nullable(),
+});
+export type CalendarEvent = z.infer<typeof calendarEventSchema>;
+
+/** An organiser attends their own meeting, but not each shift that they plan. */
+export const isInvited = (
+  event: Pick<CalendarEvent, 'inviteeIds' | 'type' | 'createdBy'>,
+  userId: string,
+) =>
+  event.inviteeIds === 'all' ||
+  event.inviteeIds.includes(userId) ||
+  (event.type !== 'shift' && event.createdBy === userId);
+
+export function rsvpProblem(event: CalendarEvent, userId: string, now: number) {
+  if (event.cancelled) return 'This event was cancelled';
+  if (!isInvited(event, userId)) return 'Only those invited can answer';
+  return now >= Date.parse(event.endAt) ? 'This event has ended' : undefined;
+}
+
+const rsvpSchema = z.object({
+  eventId: z.string(),
+  userId: z.string(),
+  answer: rsvpAnswerSchema,
+  at: z.string(),
+});
+
+export const calendarEndpoints = {
+  create: {
+    method: 'POST',
+    path: '/events',
+    summary: 'Add a shift, meeting or event',
+    access: 'manager',
+    body: eventInputSchema,
+    reply: calendarEventSchema,
+  },
+  list: {
+    method: 'GET',
+    path: '/events',
+    summary:
+      'Events that overlap a span, which begins now by default, in order of their start',
+    access: 'employee',
+    query: pageQuery.extend({
+      from: timeField.optional(),
+      to: timeField.optional(),
+      /** Leaves out the shifts of others, which managers see. */
+      invitedOnly: flagParam.optional(),
+    }),
+    reply: pageOf(calendarEventSchema),
+  },
+  get: {
+    method: 'GET',
+    path: '/events/:id',
+    summary: 'One event',
+    access: 'employee',
+    params: idParams,
+    reply: calendarEventSchema,
+  },
+  change: {
+    method: 'PATCH',
+    path: '/events/:id',
+    summary: 'Change an event, as its organiser or a super admin',
+    access: 'manager',
+    params: idParams,
+    body: eventInputSchema.partial(),
+    reply: calendarEventSchema,
+  },
+  cancel: {
+    method: 'DELETE',
+    path: '/events/:id',
+    summary: 'Cancel an event, as its organiser or a super admin',
+    access: 'manager',
+    params: idParams,
+    reply: calendarEventSchema,
+  },
+  answer: {
+    method: 'POST',
+    path: '/rsvps',
+    summary:
+      'Answer an invitation, or change your answer, until the event ends',
+    access: 'employee',
+    body: z.object({eventId: idField, answer: rsvpAnswerSchema}),
+    reply: rsvpSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

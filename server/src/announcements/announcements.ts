@@ -1,0 +1,154 @@
+import {
+  type Announcement,
+  type AnnouncementInput,
+  isOwnerOrSuperAdmin,
+} from '@staffroom/protocol';
+
+import {replacePhoto} from '../media/attachments';
+import {notify} from '../notifications/notify';
+import {isoTime} from '../platform/clock';
+import {encodeSortKey, numberBelow, toPage} from '../platform/database/paging';
+import type {Change} from '../platform/database/store';
+import {type Db, type Flag, flag} from '../platform/database/tables';
+import type {Caller} from '../platform/feature';
+import {newId} from '../platform/newId';
+import {Refusal, notFound} from '../platform/refusal';
+
+interface AnnouncementRow {
+  id: string;
+  /** The version at which it was published. */
+  position: number;
+  authorId: string;
+  pinned: Flag;
+  publishedAt: number;
+  imageKey: string | null;
+  title: string;
+  body: string;
+}
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    announcements: AnnouncementRow;
+  }
+}
+
+const withImages = (db: Db) =>
+  db
+    .selectFrom('announcements')
+    .leftJoin('photos', 'photos.key', 'imageKey')
+    .selectAll('announcements')
+    .select(['width', 'height']);
+
+const toAnnouncement = ({
+  position: _,
+  width,
+  height,
+  ...row
+}: AnnouncementRow & {
+  width: number | null;
+  height: number | null;
+}): Announcement => ({
+  ...row,
+  imageSize: width && height ? {width, height} : null,
+  pinned: row.pinned === 1,
+  publishedAt: isoTime(row.publishedAt),
+});
+
+const imageHolder = (recordId: string) => ({
+  kind: 'announcement',
+  recordId,
+  field: 'imageKey',
+});
+
+export async function getAnnouncement(db: Db, id: string) {
+  const row = await withImages(db).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('announcement');
+  return toAnnouncement(row);
+}
+
+export async function listAnnouncements(
+  db: Db,
+  {pinned, cursor, limit}: {pinned?: boolean; cursor?: string; limit: number},
+) {
+  const rows = await withImages(db)
+    .$if(pinned !== undefined, query =>
+      query.where('pinned', '=', flag(pinned === true)),
+    )
+    .where('position', '<', numberBelow(cursor))
+    .orderBy('position', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, toAnnouncement, row =>
+    encodeSortKey(row.position),
+  );
+}
+
+export async function publish(
+  change: Change,
+  authorId: string,
+  {title, body, pinned = false, imageKey}: AnnouncementInput,
+) {
+  const id = newId();
+  await change.db
+    .insertInto('announcements')
+    .values({
+      id,
+      position: change.nextVersion(),
+      authorId,
+      title,
+      body,
+      pinned: flag(pinned),
+      publishedAt: change.now,
+      imageKey: await replacePhoto(
+        change,
+        authorId,
+        {from: null, to: imageKey},
+        imageHolder(id),
+      ),
+    })
+    .execute();
+  change.send('everyone', {type: 'changed', topic: 'announcements', id});
+  await notify(
+    change,
+    'everyone',
+    {
+      category: 'announcements',
+      title,
+      body,
+      target: {kind: 'announcement', id},
+    },
+    authorId,
+  );
+  return getAnnouncement(change.db, id);
+}
+
+export async function changeAnnouncement(
+  change: Change,
+  editor: Caller,
+  id: string,
+  {pinned, ...content}: Partial<AnnouncementInput>,
+) {
+  const before = await getAnnouncement(change.db, id);
+  if (
+    Object.keys(content).length > 0 &&
+    !isOwnerOrSuperAdmin(editor, before.authorId)
+  ) {
+    throw new Refusal(
+      'refused',
+      'Only its author or a super admin can change what it says',
+    );
+  }
+  const imageKey = await replacePhoto(
+    change,
+    editor.id,
+    {from: before.imageKey, to: content.imageKey},
+    imageHolder(id),
+  );
+  await change.db
+    .updateTable('announcements')
+    .set({...content, imageKey, pinned: flag(pinned ?? before.pinned)})
+    .where('id', '=', id)
+    .execute();
+  change.send('everyone', {type: 'changed', topic: 'announcements', id});
+  return getAnnouncement(change.db, id);
+}

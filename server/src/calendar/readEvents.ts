@@ -1,0 +1,113 @@
+import {
+  type CalendarEvent,
+  LIMITS,
+  type ParsedInputOf,
+  type RsvpAnswer,
+  type calendarEndpoints,
+} from '@staffroom/protocol';
+import {sql} from 'kysely';
+import {z} from 'zod';
+
+import {DAY, isoTime} from '../platform/clock';
+import {
+  decodeSortKey,
+  encodeSortKey,
+  toPage,
+} from '../platform/database/paging';
+import type {Db} from '../platform/database/tables';
+import {notFound} from '../platform/refusal';
+import {type Viewer, audiencesWith, canSee} from './audiences';
+
+const countOf = (answer: RsvpAnswer) => sql<number>`(
+  select count(*) from "rsvps" join "users" on "users"."id" = "userId"
+  where "eventId" = "events"."id" and "answer" = ${answer} and "active" = 1)`;
+
+async function describeEvents(db: Db, viewerId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await db
+    .selectFrom('events')
+    .leftJoin('rsvps as mine', join =>
+      join
+        .onRef('mine.eventId', '=', 'events.id')
+        .on('mine.userId', '=', viewerId),
+    )
+    .selectAll('events')
+    .select([
+      'mine.answer as myAnswer',
+      countOf('going').as('goingCount'),
+      countOf('maybe').as('maybeCount'),
+    ])
+    .where('events.id', 'in', ids)
+    .orderBy('startAt')
+    .orderBy('events.id')
+    .execute();
+  return rows.map((row): CalendarEvent => ({
+    ...row,
+    startAt: isoTime(row.startAt),
+    endAt: isoTime(row.endAt),
+    inviteeIds: JSON.parse(row.inviteeIds) as CalendarEvent['inviteeIds'],
+    cancelled: row.cancelled === 1,
+  }));
+}
+
+/** With no check of access, for someone who has just changed it. */
+export async function describeEvent(db: Db, viewerId: string, id: string) {
+  const [event] = await describeEvents(db, viewerId, [id]);
+  if (!event) throw notFound('event');
+  return event;
+}
+
+export async function getEvent(db: Db, viewer: Viewer, id: string) {
+  const event = await describeEvent(db, viewer.id, id);
+  if (!canSee(viewer, event)) throw notFound('event');
+  return event;
+}
+
+const sortKey = z.tuple([z.int(), z.string()]);
+
+export async function listEvents(
+  db: Db,
+  viewer: Viewer,
+  now: number,
+  query: ParsedInputOf<typeof calendarEndpoints.list>['query'],
+) {
+  const {cursor, limit} = query;
+  const from = query.from ? Date.parse(query.from) : now;
+  const [afterStart, afterId] = cursor
+    ? decodeSortKey(cursor, sortKey)
+    : [from - LIMITS.eventDays * DAY, ''];
+  const heads = audiencesWith(viewer, query).map(
+    audience =>
+      sql`select * from ${db
+        .selectFrom('eventListings')
+        .select(['startAt', 'eventId'])
+        .where('audience', '=', audience)
+        .where(eb =>
+          eb(
+            eb.refTuple('startAt', 'eventId'),
+            '>',
+            eb.tuple(afterStart, afterId),
+          ),
+        )
+        .where(
+          'startAt',
+          '<',
+          query.to ? Date.parse(query.to) : Number.MAX_SAFE_INTEGER,
+        )
+        .where('endAt', '>', from)
+        .orderBy('startAt')
+        .orderBy('eventId')
+        .limit(limit + 1)} as "head"`,
+  );
+  const {rows} = await sql<{startAt: number; eventId: string}>`
+    ${sql.join(heads, sql` union `)} order by "startAt", "eventId" limit ${limit + 1}`.execute(
+    db,
+  );
+  const {items: ids, next} = toPage(
+    rows,
+    limit,
+    row => row.eventId,
+    row => encodeSortKey(row.startAt, row.eventId),
+  );
+  return {items: await describeEvents(db, viewer.id, ids), next};
+}

@@ -1,0 +1,48 @@
+import {locationEndpoints} from '@staffroom/protocol';
+
+import {MINUTE, isoTime} from '../platform/clock';
+import type {Feature, Platform} from '../platform/feature';
+import {createRateLimit} from '../platform/rateLimit';
+import {PINGS_KEPT_MS, setStatus, storePing, tellMap} from './sharing';
+import {listWhereabouts} from './whereabouts';
+
+const PINGS_PER_MINUTE = 120;
+
+export function locations({store, clock}: Platform): Feature {
+  const takePing = createRateLimit(clock, PINGS_PER_MINUTE, 'positions');
+
+  return {
+    routes({handle}) {
+      // Repeats are harmless, and a reply kept for one would hold a position past its 24 hours.
+      handle(locationEndpoints.ping, ({caller, body}) => {
+        takePing(caller.id);
+        return store.write(change => storePing(change, caller, body));
+      });
+      handle(locationEndpoints.setStatus, ({caller, body}) =>
+        store.write(change => setStatus(change, caller, body.status)),
+      );
+      handle(locationEndpoints.latest, async () => {
+        const now = clock.now();
+        return {
+          items: await listWhereabouts(store, now),
+          next: null,
+          serverTime: isoTime(now),
+        };
+      });
+    },
+    jobs: [
+      {
+        name: 'delete old positions',
+        everyMs: MINUTE,
+        run: () =>
+          store.write(({db, now}) =>
+            db
+              .deleteFrom('locationPings')
+              .where('at', '<', now - PINGS_KEPT_MS)
+              .execute(),
+          ),
+      },
+    ],
+    whenDeactivated: tellMap,
+  };
+}

@@ -1,0 +1,45 @@
+import {recognitionEndpoints} from '@staffroom/protocol';
+
+import type {Feature, Platform} from '../platform/feature';
+import {chooseEmployeeOfMonth, latestEmployeeOfMonth} from './employeeOfMonth';
+import {readLeaderboard} from './leaderboard';
+import {monthAt} from './months';
+import {awardPoints, listAwardsTo} from './points';
+
+export function recognition({
+  store: {db},
+  clock,
+  config: {TIME_ZONE},
+}: Platform): Feature {
+  const currentMonth = () => monthAt(clock.now(), TIME_ZONE);
+
+  return {
+    routes({handle, write}) {
+      handle(recognitionEndpoints.history, ({caller, query}) =>
+        listAwardsTo(db, caller.id, query),
+      );
+      handle(recognitionEndpoints.leaderboard, ({caller, query}) =>
+        readLeaderboard(
+          db,
+          caller.id,
+          query.period === 'all' ? 'all' : currentMonth(),
+          query,
+        ),
+      );
+      handle(recognitionEndpoints.employeeOfMonth, async () => ({
+        currentMonth: currentMonth(),
+        latest: (await latestEmployeeOfMonth(db)) ?? null,
+      }));
+      write(recognitionEndpoints.award, (change, {caller, body}) =>
+        awardPoints(change, caller, body, TIME_ZONE),
+      );
+      write(
+        recognitionEndpoints.chooseEmployeeOfMonth,
+        (change, {caller, body}) =>
+          chooseEmployeeOfMonth(change, caller.id, body, TIME_ZONE),
+      );
+    },
+    whenDeactivated: async change =>
+      change.send('everyone', {type: 'changed', topic: 'recognition'}),
+  };
+}

@@ -1,0 +1,126 @@
+import {expect, test} from 'vitest';
+
+import {startCompany} from './support/company';
+
+// Written by hand, so that a route's own declaration cannot vouch for itself.
+const LEAST_ROLE = {
+  public: [
+    'GET /health',
+    'POST /auth/code',
+    'POST /auth/verify',
+    'POST /auth/refresh',
+    'POST /auth/set-up',
+  ],
+  employee: [
+    'GET /sync',
+    'GET /me',
+    'PATCH /me',
+    'GET /me/alerts',
+    'PATCH /me/alerts',
+    'GET /users',
+    'POST /conversations',
+    'GET /conversations',
+    'PATCH /conversations/{id}',
+    'PUT /conversations/{id}/mute',
+    'POST /conversations/{id}/members',
+    'PATCH /conversations/{id}/members/{userId}',
+    'DELETE /conversations/{id}/members/{userId}',
+    'GET /conversations/{id}/messages',
+    'GET /messages/search',
+    'GET /messages/{id}',
+    'POST /media',
+    'GET /media/{key}',
+    'GET /tasks',
+    'GET /tasks/counts',
+    'GET /tasks/{id}',
+    'PATCH /tasks/{id}',
+    'PUT /tasks/{id}/checklist',
+    'GET /tasks/{id}/events',
+    'POST /tasks/{id}/events',
+    'GET /task-repeats',
+    'DELETE /task-repeats/{id}',
+    'GET /announcements',
+    'GET /announcements/{id}',
+    'GET /events',
+    'GET /events/{id}',
+    'POST /rsvps',
+    'GET /points',
+    'GET /points/leaderboard',
+    'GET /employee-of-month',
+    'POST /locations',
+    'PUT /locations/status',
+    // Last, because it ends the session.
+    'POST /auth/sign-out',
+  ],
+  manager: [
+    'POST /tasks',
+    'POST /tasks/batch',
+    'GET /tasks/export.csv',
+    'GET /tasks/overview',
+    'POST /announcements',
+    'PATCH /announcements/{id}',
+    'POST /events',
+    'PATCH /events/{id}',
+    'DELETE /events/{id}',
+    'POST /points',
+  ],
+  superAdmin: [
+    'POST /users',
+    'POST /users/batch',
+    'PATCH /users/{id}',
+    'DELETE /users/{id}/sessions',
+    'PUT /employee-of-month',
+    'GET /locations/latest',
+  ],
+};
+
+const CALLERS = {
+  nobody: {admittedTo: ['public'], otherwise: 401},
+  deactivated: {admittedTo: ['public'], otherwise: 403},
+  employee: {admittedTo: ['public', 'employee'], otherwise: 422},
+  fieldStaff: {admittedTo: ['public', 'employee'], otherwise: 422},
+  manager: {admittedTo: ['public', 'employee', 'manager'], otherwise: 422},
+  superAdmin: {admittedTo: ['public', 'employee', 'manager', 'superAdmin']},
+};
+
+test('every route is in the table of roles', async () => {
+  const {body} = await (
+    await startCompany()
+  ).anonymous.request('GET', '/openapi.json');
+  const served = Object.entries(body.paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`),
+  );
+  expect(served.sort()).toEqual(Object.values(LEAST_ROLE).flat().sort());
+});
+
+test.each(Object.entries(CALLERS))(
+  'every route, called by %s',
+  async (name, {admittedTo, otherwise}) => {
+    const company = await startCompany();
+    const role = ['manager', 'superAdmin'].includes(name) ? name : 'employee';
+    const caller =
+      name === 'nobody'
+        ? company.anonymous
+        : await company.hire('Caller', {
+            role,
+            isFieldStaff: name === 'fieldStaff',
+          });
+    if (name === 'deactivated') await company.deactivate(caller);
+
+    for (const least of ['public', 'superAdmin', 'manager', 'employee']) {
+      for (const route of LEAST_ROLE[least]) {
+        const [method, path] = route.split(' ');
+        const {status} = await caller.request(
+          method,
+          path.replace(/{\w+}/g, '1'),
+          method === 'GET' ? undefined : {},
+        );
+        // With no input and no such record, someone who is let in gets one of these.
+        expect(
+          admittedTo.includes(least) ? [200, 400, 404] : [otherwise],
+          route,
+        ).toContain(status);
+      }
+    }
+  },
+);

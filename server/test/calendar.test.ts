@@ -1,0 +1,138 @@
+import {calendarEndpoints} from '@staffroom/protocol';
+import {expect, test} from 'vitest';
+
+import {startCompany} from './support/company';
+
+const {create, list, get, change, cancel, answer} = calendarEndpoints;
+const at = (day, hour) => new Date(Date.UTC(2031, 0, day, hour)).toISOString();
+
+async function startCalendar() {
+  const company = await startCompany({}, {startAt: at(10, 9)});
+  const [mia, max] = [
+    await company.hire('Mia', {role: 'manager'}),
+    await company.hire('Max', {role: 'manager'}),
+  ];
+  const [ana, ben] = await company.hireAll('Ana', 'Ben');
+  const body = details => ({
+    type: 'meeting',
+    title: 'Review',
+    startAt: at(12, 10),
+    endAt: at(12, 11),
+    inviteeIds: [ana.id],
+    ...details,
+  });
+  return {
+    company,
+    mia,
+    max,
+    ana,
+    ben,
+    body,
+    plan: details => mia.call(create, {body: body(details)}),
+    titles: async (person, query = {}) =>
+      (await person.call(list, {query})).items.map(event => event.title),
+    rsvp: (person, {id}, choice) =>
+      person.attempt(answer, {body: {eventId: id, answer: choice}}),
+  };
+}
+
+test('invitees and the organiser see an event, and managers see every shift', async () => {
+  const {company, mia, max, ana, ben, plan, titles} = await startCalendar();
+  const meeting = await plan();
+  await plan({
+    title: 'Late',
+    type: 'shift',
+    startAt: at(13, 22),
+    endAt: at(14, 6),
+  });
+  await plan({
+    title: 'Party',
+    inviteeIds: 'all',
+    startAt: at(20, 18),
+    endAt: at(20, 22),
+  });
+
+  for (const person of [ana, mia])
+    expect(await titles(person)).toEqual(['Review', 'Late', 'Party']);
+  expect([await titles(max), await titles(ben)]).toEqual([
+    ['Late', 'Party'],
+    ['Party'],
+  ]);
+  expect(await titles(mia, {invitedOnly: 'true'})).toEqual(['Review', 'Party']);
+  for (const person of [ben, max, company.admin])
+    expect((await person.attempt(get, {params: meeting})).status).toBe(404);
+
+  const first = await mia.call(list, {query: {limit: 2}});
+  expect(await titles(mia, {cursor: first.next})).toEqual(['Party']);
+  for (const day of [13, 14])
+    expect(await titles(ana, {from: at(day, 0), to: at(day + 1, 0)})).toEqual([
+      'Late',
+    ]);
+});
+
+test('an answer counts once, can change until the end, and goes with the invitation', async () => {
+  const {company, mia, ana, ben, plan, rsvp} = await startCalendar();
+  const event = await plan({inviteeIds: [ana.id, ben.id]});
+  for (const [person, choice] of [
+    [ana, 'maybe'],
+    [ana, 'going'],
+    [ana, 'going'],
+    [ben, 'going'],
+  ])
+    await rsvp(person, event, choice);
+  expect(await ana.call(get, {params: event})).toMatchObject({
+    goingCount: 2,
+    maybeCount: 0,
+    myAnswer: 'going',
+  });
+
+  expect(
+    (await mia.call(change, {params: event, body: {inviteeIds: [ana.id]}}))
+      .goingCount,
+  ).toBe(1);
+  expect((await rsvp(ben, event, 'going')).status).toBe(404);
+  company.clock.set(Date.parse(at(12, 11)) - 60_000);
+  expect((await rsvp(ana, event, 'no')).status).toBe(200);
+  company.clock.set(at(12, 11));
+  expect((await rsvp(ana, event, 'going')).status).toBe(422);
+});
+
+test('a move or a cancellation is announced, and only its organiser makes one', async () => {
+  const {mia, max, ana, plan, titles, rsvp} = await startCalendar();
+  const event = await plan({
+    type: 'shift',
+    location: 'Bay 2',
+    reminderMinutes: 15,
+  });
+  const {cursor} = await ana.catchUp();
+  expect((await max.attempt(cancel, {params: event})).status).toBe(422);
+  await mia.call(change, {params: event, body: {title: 'Early'}});
+  expect(
+    await mia.call(change, {params: event, body: {startAt: at(12, 8)}}),
+  ).toMatchObject({location: 'Bay 2', reminderMinutes: 15});
+  await mia.call(cancel, {params: event});
+
+  expect((await ana.catchUp(cursor)).frames.map(frame => frame.title)).toEqual([
+    'The time has changed',
+    'Cancelled',
+  ]);
+  expect([await titles(ana), (await rsvp(ana, event, 'going')).status]).toEqual(
+    [[], 422],
+  );
+});
+
+test('bad input is refused by its field', async () => {
+  const {mia, body} = await startCalendar();
+  for (const details of [
+    {endAt: at(12, 10)},
+    {endAt: at(100, 0)},
+    {inviteeIds: []},
+    {inviteeIds: ['nobody']},
+    {reminderMinutes: 7},
+    {title: ' '},
+  ]) {
+    expect((await mia.attempt(create, {body: body(details)})).body.field).toBe(
+      Object.keys(details)[0],
+    );
+  }
+});
