@@ -3,7 +3,7 @@ import type {StackScreenProps} from '@react-navigation/stack';
 import type {Role} from '@staffroom/protocol';
 import type {ComponentType, FunctionComponent} from 'react';
 
-export type TabName = 'Chats' | 'Tasks';
+export type TabName = 'Home' | 'Chats' | 'Tasks' | 'Calendar' | 'Recognition';
 
 /** Each feature's `routes.tsx` adds its pushed screens here, by declaration merging. */
 export interface ScreenParams {
@@ -22,7 +22,7 @@ export interface TabRoute {
   /** The web address, under /app/. */
   path: string;
   /** An icon that also has an `-outline` form. */
-  icon: 'chat' | 'clipboard-check';
+  icon: 'home' | 'chat' | 'clipboard-check' | 'calendar-month' | 'trophy';
   /** Drawn under the shared header, which takes the tab's name as its title. */
   component: ComponentType;
   /** A hook giving the count on the tab; zero shows none. */

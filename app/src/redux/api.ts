@@ -35,7 +35,8 @@ export const baseQuery: BaseQueryFn<Call, unknown, Failure> = (run, {signal}) =>
 /** Features add their endpoints with `injectEndpoints`, and tag them with the server's topics. */
 export const api = createApi({
   baseQuery,
-  tagTypes: topicSchema.options,
+  // The extra tag is raised by this phone's own actions alone.
+  tagTypes: [...topicSchema.options, 'taskActedOn'],
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

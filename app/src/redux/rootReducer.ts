@@ -8,8 +8,8 @@ import {liveReducers} from './live';
 import {photoDraftsSlice} from './photoDraftsSlice';
 import {searchApi} from './searchApi';
 import {repliesToStore} from './storedReplies';
-import {taskChanges} from './taskChanges';
 import {taskWorkSlice} from './taskWork/taskWorkSlice';
+import {topicChanges} from './topicChanges';
 
 // With a timeout, slow storage would start the app empty and then be overwritten.
 const stored = {storage: AsyncStorage, timeout: 0};
@@ -38,7 +38,7 @@ export const rootReducer = combineReducers({
     keepOutdatedReplies,
   ),
   [searchApi.reducerPath]: searchApi.reducer,
-  taskChanges,
+  topicChanges,
   photoDrafts: persistReducer(
     {...stored, key: 'photoDrafts'},
     photoDraftsSlice.reducer,

@@ -42,9 +42,11 @@ const taskPages = {
 
 /** A conflict also proves that what the phone holds is out of date. */
 const afterChange = (_: unknown, error?: Failure) =>
-  !error || error.code === 'conflict' ? (['tasks', 'myTasks'] as const) : [];
+  !error || error.code === 'conflict'
+    ? (['taskActedOn', 'myTasks'] as const)
+    : [];
 
-/** What is about everybody's tasks has no tag: it follows them only while it is in view. */
+/** What is about everybody's tasks has no topic's tag: it follows them only while it is in view. */
 export const tasksApi = api.injectEndpoints({
   endpoints: build => ({
     /** A whole view. With any filter, use `taskSearchApi`. */
@@ -71,7 +73,7 @@ export const tasksApi = api.injectEndpoints({
     }),
     task: build.query<Task, string>({
       query: id => call(taskEndpoints.get, {params: {id}}),
-      providesTags: ['tasks'],
+      providesTags: ['taskActedOn'],
     }),
     taskHistory: build.infiniteQuery<Page<TaskEvent>, string, string | null>({
       infiniteQueryOptions: byCursor,
@@ -80,7 +82,7 @@ export const tasksApi = api.injectEndpoints({
           params: {id},
           query: {cursor: pageParam ?? undefined},
         }),
-      providesTags: ['tasks'],
+      providesTags: ['taskActedOn'],
     }),
     createTasks: build.mutation<
       {items: Task[]},

@@ -2,6 +2,7 @@ import {failureOf} from 'src/apis/ApiError';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {ListState} from 'src/components/lists/ListState';
+import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import type {ScreenProps} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux/hooks';
@@ -14,7 +15,9 @@ export function TaskDetailScreen({
   route,
 }: ScreenProps<'TaskDetail'>) {
   const {taskId} = route.params;
-  const {error, isFetching, refetch} = tasksApi.useTaskQuery(taskId);
+  const query = tasksApi.useTaskQuery(taskId);
+  useFollowTopic('tasks', query);
+  const {error, isFetching, refetch} = query;
   const task = useAppSelector(state => selectTask(state, taskId));
   const offline = useIsOffline();
   const failure = error && failureOf(error);

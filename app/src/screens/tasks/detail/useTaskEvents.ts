@@ -1,8 +1,11 @@
 import {useEffect} from 'react';
+import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {tasksApi} from 'src/redux/tasksApi';
 
 /** The whole history, since what matters most is on its last page. */
 export function useTaskEvents(taskId: string) {
+  const query = tasksApi.useTaskHistoryInfiniteQuery(taskId);
+  useFollowTopic('tasks', query);
   const {
     currentData,
     isError,
@@ -10,7 +13,7 @@ export function useTaskEvents(taskId: string) {
     refetch,
     hasNextPage,
     fetchNextPage,
-  } = tasksApi.useTaskHistoryInfiniteQuery(taskId);
+  } = query;
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);

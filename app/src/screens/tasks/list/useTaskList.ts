@@ -1,12 +1,12 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {TaskFilter} from '@staffroom/protocol';
 import {useMemo} from 'react';
+import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectPeopleById} from 'src/redux/live/peopleSlice';
 import {taskSearchApi, tasksApi} from 'src/redux/tasksApi';
 
 import {isNarrowed, matchesFilter} from './matchesFilter';
-import {useFollowTasks} from './useFollowTasks';
 
 export function useTaskList(filter: TaskFilter) {
   const {view} = filter;
@@ -17,7 +17,7 @@ export function useTaskList(filter: TaskFilter) {
   );
   const query = narrowed ? found : whole;
   // One's own views are kept fresh wherever one is in the app.
-  useFollowTasks(query, narrowed || view === 'team');
+  useFollowTopic('tasks', query, narrowed || view === 'team');
 
   const {currentData: stored} = tasksApi.endpoints.tasks.useInfiniteQueryState({
     view,

@@ -1,19 +1,19 @@
 import {FlashList} from '@shopify/flash-list';
 import {hasRole} from '@staffroom/protocol';
 import {useMe} from 'src/hooks/account/useMe';
+import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {useNow} from 'src/hooks/ui/useNow';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import {tasksApi} from 'src/redux/tasksApi';
 
 import {OutOfDate, ReadState} from '../list/ReadState';
-import {useFollowTasks} from '../list/useFollowTasks';
 import {RepeatRow} from './RepeatRow';
 
 export function Repeats() {
   const now = useNow();
   const query = tasksApi.useTaskRepeatsInfiniteQuery();
   // A super admin is shown everybody's.
-  useFollowTasks(query, hasRole(useMe(), 'superAdmin'));
+  useFollowTopic('tasks', query, hasRole(useMe(), 'superAdmin'));
   const pullToRefresh = usePullToRefresh(query.refetch);
   return (
     <>

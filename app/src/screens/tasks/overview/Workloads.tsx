@@ -1,11 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
+import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {tasksApi} from 'src/redux/tasksApi';
 
 import {OutOfDate, ReadState} from '../list/ReadState';
-import {useFollowTasks} from '../list/useFollowTasks';
 import {TeamTotals} from './TeamTotals';
 import {WorkloadRow} from './WorkloadRow';
 
@@ -18,7 +18,7 @@ export function Workloads() {
     pollingInterval: useIsFocused() ? RECOUNT_MS : 0,
     skipPollingIfUnfocused: true,
   });
-  useFollowTasks(query);
+  useFollowTopic('tasks', query);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const workloads = query.data?.items ?? [];
   const mostOpen = Math.max(0, ...workloads.map(({open}) => open));
