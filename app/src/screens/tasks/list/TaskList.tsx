@@ -3,6 +3,7 @@ import type {TaskFilter} from '@staffroom/protocol';
 import {type ComponentProps, type ReactElement, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Spinner} from 'src/components/feedback/Spinner';
+import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {Text} from 'src/components/text/Text';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import {useNow} from 'src/hooks/ui/useNow';
@@ -11,7 +12,6 @@ import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {sizes} from 'src/theme';
 
 import {GroupHeading} from './GroupHeading';
-import {OutOfDate, ReadState} from './ReadState';
 import {TaskCard} from './TaskCard';
 import {groupTasks} from './groupTasks';
 import {useTaskList} from './useTaskList';

@@ -1,12 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
 import {hasRole} from '@staffroom/protocol';
+import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {useMe} from 'src/hooks/account/useMe';
 import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {useNow} from 'src/hooks/ui/useNow';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import {tasksApi} from 'src/redux/tasksApi';
 
-import {OutOfDate, ReadState} from '../list/ReadState';
 import {RepeatRow} from './RepeatRow';
 
 export function Repeats() {

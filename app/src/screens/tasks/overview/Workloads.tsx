@@ -1,11 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
+import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {tasksApi} from 'src/redux/tasksApi';
 
-import {OutOfDate, ReadState} from '../list/ReadState';
 import {TeamTotals} from './TeamTotals';
 import {WorkloadRow} from './WorkloadRow';
 

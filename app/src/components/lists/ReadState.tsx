@@ -1,8 +1,9 @@
 import type {ComponentProps} from 'react';
 import {failureOf} from 'src/apis/ApiError';
 import {Banner} from 'src/components/feedback/Banner';
-import {ListState} from 'src/components/lists/ListState';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
+
+import {ListState} from './ListState';
 
 type Query = {error?: unknown; refetch: () => unknown};
 
