@@ -23,8 +23,11 @@ export type Alert = z.infer<typeof alertSchema>;
 export type AlertCategory = Alert['category'];
 
 export const CATEGORY_NAMES: Record<AlertCategory, string> = {
-  tasks: 'Tasks',
   chat: 'Chats',
+  tasks: 'Tasks',
+  announcements: 'Announcements',
+  calendar: 'Calendar',
+  recognition: 'Recognition',
 };
 
 export type AlertPermission = 'granted' | 'unasked' | 'denied' | 'unavailable';

@@ -24,7 +24,10 @@ function isChatOpen(id: string) {
 const isOnTab = (tab: TabName) =>
   String(navigationRef.getCurrentRoute()?.name) === tab;
 
-const TARGETS: Record<NonNullable<Alert['target']>['kind'], Destination> = {
+/** A record with no screen of its own is shown on its category's tab. */
+const TARGETS: Partial<
+  Record<NonNullable<Alert['target']>['kind'], Destination>
+> = {
   task: {
     isShowing: isTaskOpen,
     open(taskId) {
@@ -41,12 +44,21 @@ const TARGETS: Record<NonNullable<Alert['target']>['kind'], Destination> = {
 };
 
 /** Where a summary leads. */
-const LISTS: Record<AlertCategory, TabName> = {tasks: 'Tasks', chat: 'Chats'};
+const LISTS: Record<AlertCategory, TabName> = {
+  tasks: 'Tasks',
+  chat: 'Chats',
+  announcements: 'Home',
+  calendar: 'Calendar',
+  recognition: 'Recognition',
+};
 
 export function openAlert({target, category}: Alert) {
-  if (target) TARGETS[target.kind].open(target.id);
+  const destination = target && TARGETS[target.kind];
+  if (destination) destination.open(target.id);
   else navigationRef.navigate('Tabs', {screen: LISTS[category]}, {pop: true});
 }
 
-export const isAlertOnScreen = ({target, category}: Alert) =>
-  target ? TARGETS[target.kind].isShowing(target.id) : isOnTab(LISTS[category]);
+export function isAlertOnScreen({target, category}: Alert) {
+  if (!target) return isOnTab(LISTS[category]);
+  return TARGETS[target.kind]?.isShowing(target.id) ?? false;
+}

@@ -29,6 +29,7 @@ const NEEDED_OFFLINE = [
   'taskCounts(undefined)',
   'tasks({"view":"assignedByMe"})',
   'tasks({"view":"mine"})',
+  'alertSettings(undefined)',
 ];
 
 /** One's own tasks, then the newest replies that fit, each as it last succeeded. */

@@ -37,6 +37,7 @@ export function withAlerts(device: Device) {
       notifier,
       storage: device.disk.mount(() => device.store === store),
       isInFront: () => phone.isInFront,
+      isOn: () => true,
     });
     gateway.onMessage(alert => banners.push(alert));
     return gateway;

@@ -12,6 +12,9 @@ type Props = {alert: Alert; onOpen: () => void; onDismiss: () => void};
 const ICONS: Record<AlertCategory, IconName> = {
   tasks: 'clipboard-check',
   chat: 'chat',
+  announcements: 'bullhorn',
+  calendar: 'calendar',
+  recognition: 'trophy',
 };
 
 /** It lies below the header, whose buttons stay within reach. */

@@ -1,5 +1,5 @@
 import {type ServerFrame, countsAsUnread} from '@staffroom/protocol';
-import type {Alert, Notifier} from 'src/device/alert';
+import type {Alert, AlertCategory, Notifier} from 'src/device/alert';
 import type {KeyValueStorage} from 'src/socket/ports';
 import {createTurns} from 'src/socket/storage';
 
@@ -23,13 +23,14 @@ interface AlertPorts {
   notifier: Notifier;
   storage: KeyValueStorage;
   isInFront: () => boolean;
+  isOn: (category: AlertCategory) => boolean;
 }
 
 /** The gateway with no vendor: alerts are made on the device, from the socket and catch-up. */
 export function createPushGateway(
   store: LiveStore,
   live: Pick<Live, 'onFrame'>,
-  {notifier, storage, isInFront}: AlertPorts,
+  {notifier, storage, isInFront, isOn}: AlertPorts,
 ): PushGateway {
   const messageListeners = new Set<Listener>();
   const tapListeners = new Set<Listener>();
@@ -66,7 +67,7 @@ export function createPushGateway(
       store.getState(),
       news.filter(item => fresh.has(idOf(item))),
       inFront,
-    );
+    ).filter(alert => isOn(alert.category));
     for (const alert of alerts) {
       if (userId !== owner) return;
       if (inFront) {

@@ -19,6 +19,18 @@ const SUMMARIES: Record<
     title: count => `New messages in ${count} chats`,
     nameOf: ({title}) => title,
   },
+  announcements: {
+    title: count => `${count} new announcements`,
+    nameOf: ({title}) => title,
+  },
+  calendar: {
+    title: count => `News on ${count} events`,
+    nameOf: ({body}) => body,
+  },
+  recognition: {
+    title: count => `You were recognised ${count} times`,
+    nameOf: ({body}) => body,
+  },
 };
 
 export const idOf = (news: News) =>
@@ -38,7 +50,6 @@ function alertFor(state: LiveState, news: News): Alert | null {
   };
 }
 
-/** Every alert passes here, so this is where a person's choices for a category belong. */
 const isWanted = (state: LiveState, {target}: Alert, isInFront: boolean) =>
   !(isInFront && target?.kind === 'chat' && target.id === state.chat.openId);
 

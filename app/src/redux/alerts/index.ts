@@ -3,16 +3,19 @@ import {isInForeground} from 'src/device/foreground';
 import {notifier} from 'src/device/notifier';
 
 import {live} from '../live';
-import type {LiveStore} from '../live/createLive';
+import type {AppStore} from '../store';
 import {type PushGateway, createPushGateway} from './createPushGateway';
+import {followAlertSettings, selectIsAlertOn} from './settings';
 
 let started: PushGateway | undefined;
 
-export function startAlerts(store: LiveStore) {
+export function startAlerts(store: AppStore) {
+  followAlertSettings(store);
   started = createPushGateway(store, live(), {
     notifier,
     storage: AsyncStorage,
     isInFront: isInForeground,
+    isOn: category => selectIsAlertOn(store.getState(), category),
   });
 }
 
