@@ -20,10 +20,22 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   ios: {bundleIdentifier: applicationId, supportsTablet: true},
   // A backup would carry one person's chats to whoever restores a shared phone.
-  android: {package: applicationId, allowBackup: false},
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    // Without it, Android may deliver a reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  },
   web: {bundler: 'metro', output: 'single'},
   plugins: [
     'expo-notifications',
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Staffroom adds the events that you choose to your calendar.',
+      },
+    ],
     [
       'expo-camera',
       {cameraPermission, microphonePermission, barcodeScannerEnabled: false},

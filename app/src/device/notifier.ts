@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import {Linking} from 'react-native';
-import {colors} from 'src/theme';
 
-import {CATEGORY_NAMES, type Notifier, alertSchema} from './alert';
+import {type Notifier, alertSchema} from './alert';
+import {contentOf, createChannels} from './notificationContent';
 
 // Without a handler, one that is posted just as the app comes to the front is dropped.
 Notifications.setNotificationHandler({
@@ -13,17 +13,6 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
-
-/** Android asks for the permission only once a channel exists. Elsewhere this does nothing. */
-const createChannels = () =>
-  Promise.all(
-    Object.entries(CATEGORY_NAMES).map(([category, name]) =>
-      Notifications.setNotificationChannelAsync(category, {
-        name,
-        importance: Notifications.AndroidImportance.HIGH,
-      }),
-    ),
-  );
 
 const alertOf = ({request}: Notifications.Notification) =>
   alertSchema.safeParse(request.content.data).data;
@@ -48,12 +37,11 @@ export const notifier: Notifier = {
   },
 
   async show(alert) {
-    const {key, title, body, category} = alert;
     await createChannels();
     await Notifications.scheduleNotificationAsync({
-      identifier: key,
-      content: {title, body, data: alert, sound: true, color: colors.accent},
-      trigger: {channelId: category},
+      identifier: alert.key,
+      content: contentOf(alert),
+      trigger: {channelId: alert.category},
     });
   },
 

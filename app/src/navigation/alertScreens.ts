@@ -35,6 +35,11 @@ const TARGETS: Partial<
       navigationRef.dispatch(StackActions.push('TaskDetail', {taskId}));
     },
   },
+  event: {
+    // A reminder is news even to someone who is looking at its event.
+    isShowing: () => false,
+    open: eventId => navigationRef.navigate('EventDetail', {eventId}),
+  },
   chat: {
     isShowing: id => isOnTab('Chats') || isChatOpen(id),
     open(conversationId) {

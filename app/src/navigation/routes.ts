@@ -1,5 +1,6 @@
 import type {LinkingOptions} from '@react-navigation/native';
 import {type User, hasRole} from '@staffroom/protocol';
+import {calendarRoutes} from 'src/screens/calendar/routes';
 import {chatsRoutes} from 'src/screens/chats/routes';
 import {profileRoutes} from 'src/screens/profile/routes';
 import {signInRoutes} from 'src/screens/signIn/routes';
@@ -9,7 +10,13 @@ import {tasksRoutes} from 'src/screens/tasks/routes';
 import type {FeatureRoutes, RootParamList, ScreenRoute} from './types';
 
 /** In the order of the tabs. */
-const FEATURES = [chatsRoutes, tasksRoutes, profileRoutes, staffRoutes];
+const FEATURES = [
+  chatsRoutes,
+  tasksRoutes,
+  calendarRoutes,
+  profileRoutes,
+  staffRoutes,
+];
 
 type ScreenName = keyof RootParamList;
 

@@ -16,6 +16,7 @@ import {
 } from './authSlice';
 import {startLive} from './live';
 import {wipePhotosOnLeaving} from './photoWipe';
+import {startReminders} from './reminders';
 import {createStore} from './store';
 import {sendTaskWork} from './taskWork/sendTaskWork';
 
@@ -46,6 +47,7 @@ export function startStore() {
     startLive(store);
     sendTaskWork(store);
     startAlerts(store);
+    startReminders(store);
   });
   return store;
 }

@@ -26,6 +26,7 @@ const shortenings = (data: unknown) =>
 
 /** Stored before anything else, however long ago they were read. In rising order. */
 const NEEDED_OFFLINE = [
+  'events({})',
   'taskCounts(undefined)',
   'tasks({"view":"assignedByMe"})',
   'tasks({"view":"mine"})',

@@ -1,5 +1,6 @@
 // Stands in for expo-notifications, with a tray that a test can read and tap.
 export const AndroidImportance = {HIGH: 6};
+export const SchedulableTriggerInputTypes = {DATE: 'date'};
 export const PermissionStatus = {GRANTED: 'granted'};
 
 export const system = {
@@ -8,6 +9,7 @@ export const system = {
   channels: new Set<string>(),
   channelsWhenAsked: [] as string[],
   tray: new Map<string, any>(),
+  scheduled: new Map<string, any>(),
   lastResponse: null as any,
   listeners: new Set<(response: any) => void>(),
   tap(request: any) {
@@ -17,7 +19,14 @@ export const system = {
 };
 
 export const setNotificationHandler = jest.fn();
-export const cancelAllScheduledNotificationsAsync = jest.fn();
+export const cancelAllScheduledNotificationsAsync = jest.fn(async () =>
+  system.scheduled.clear(),
+);
+export const cancelScheduledNotificationAsync = async (id: string) =>
+  system.scheduled.delete(id);
+export const getAllScheduledNotificationsAsync = async () => [
+  ...system.scheduled.values(),
+];
 export const setNotificationChannelAsync = async (id: string) =>
   system.channels.add(id);
 export const getPermissionsAsync = async () => system.permission;
@@ -26,7 +35,10 @@ export async function requestPermissionsAsync() {
   return (system.permission = system.answer);
 }
 export const scheduleNotificationAsync = async (request: any) =>
-  system.tray.set(request.identifier, JSON.parse(JSON.stringify(request)));
+  (request.trigger.date ? system.scheduled : system.tray).set(
+    request.identifier,
+    JSON.parse(JSON.stringify(request)),
+  );
 export const getPresentedNotificationsAsync = async () =>
   [...system.tray.values()].map(request => ({request}));
 export const dismissNotificationAsync = async (id: string) =>

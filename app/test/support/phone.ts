@@ -36,3 +36,7 @@ jest.mock('react-native-keychain', () => {
   };
 });
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({granted: true})),
+}));

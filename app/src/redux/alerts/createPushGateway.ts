@@ -17,6 +17,8 @@ export interface PushGateway {
   onMessage(listener: Listener): () => void;
   /** A tap that came before anyone listened, as on a cold start, is told at once. */
   onTap(listener: Listener): () => void;
+  /** Shows an alert that the device itself timed. */
+  present(alert: Alert): Promise<void>;
 }
 
 interface AlertPorts {
@@ -55,6 +57,12 @@ export function createPushGateway(
     );
   }
 
+  async function present(alert: Alert, inFront = isInFront()) {
+    if (inFront) return messageListeners.forEach(listener => listener(alert));
+    shown.set(alert.key, alert);
+    await notifier.show(alert);
+  }
+
   async function raise() {
     isRaiseQueued = false;
     const owner = userId;
@@ -70,12 +78,7 @@ export function createPushGateway(
     ).filter(alert => isOn(alert.category));
     for (const alert of alerts) {
       if (userId !== owner) return;
-      if (inFront) {
-        messageListeners.forEach(listener => listener(alert));
-      } else {
-        shown.set(alert.key, alert);
-        await notifier.show(alert);
-      }
+      await present(alert, inFront);
     }
   }
 
@@ -146,6 +149,7 @@ export function createPushGateway(
   });
 
   return {
+    present,
     async register() {
       await notifier.askPermission();
       // The server reaches this gateway over its user's socket, so that is all there is to name.

@@ -1,11 +1,11 @@
 import {type Task, hasRole} from '@staffroom/protocol';
 import {Button} from 'src/components/buttons/Button';
+import {Fact} from 'src/components/lists/Fact';
 import {Icon} from 'src/components/text/Icon';
 import {useMe} from 'src/hooks/account/useMe';
 
 import {RHYTHM_LOOKS} from '../labels';
 import {useStopRepeat} from '../useStopRepeat';
-import {Fact} from './Fact';
 
 type Props = {repeat: NonNullable<Task['repeat']>; creatorId: string};
 

@@ -1,5 +1,6 @@
 import {type Task, isOverdue, wasOnTime} from '@staffroom/protocol';
 import {StyleSheet, View} from 'react-native';
+import {Fact} from 'src/components/lists/Fact';
 import {Avatar} from 'src/components/people/Avatar';
 import {Icon} from 'src/components/text/Icon';
 import {momentLabel} from 'src/helpers/momentLabel';
@@ -7,7 +8,6 @@ import {usePerson} from 'src/hooks/people/usePerson';
 import {colors, radii, spacing} from 'src/theme';
 
 import {UNKNOWN_PERSON, dueLabel} from '../labels';
-import {Fact} from './Fact';
 import {RepeatFact} from './RepeatFact';
 
 type Props = {task: Task; now: number};

@@ -1,11 +1,12 @@
 import {LIMITS, TASK_PRIORITIES, type Task} from '@staffroom/protocol';
-import {type Control, useController} from 'react-hook-form';
+import type {Control} from 'react-hook-form';
 import {PillRow} from 'src/components/buttons/PillRow';
 import {Field} from 'src/components/inputs/Field';
 import {FormTextField} from 'src/components/inputs/FormTextField';
 import {SwitchRow} from 'src/components/lists/SwitchRow';
 import {PeopleField} from 'src/components/people/PeopleField';
 import {PhotosField} from 'src/components/photos/PhotosField';
+import {useField} from 'src/hooks/forms/useField';
 import type {FormPhotos} from 'src/hooks/photos/useFormPhotos';
 
 import {PRIORITY_LOOKS, optionsOf} from '../labels';
@@ -85,18 +86,6 @@ export function TaskFields({control, photos, edited}: Props) {
       )}
     </>
   );
-}
-
-function useField<Name extends keyof FormValues>(
-  control: FormControl,
-  name: Name,
-) {
-  const {field, fieldState} = useController({control, name});
-  return {
-    value: field.value,
-    onChange: field.onChange,
-    error: fieldState.error?.message,
-  };
 }
 
 function assigneeHint(ids: string[], edited?: Task) {

@@ -1,0 +1,81 @@
+import {
+  EVENT_TYPES,
+  type EventInput,
+  LIMITS,
+  REMINDER_MINUTES,
+} from '@staffroom/protocol';
+import type {Control} from 'react-hook-form';
+import {type Option, PillRow} from 'src/components/buttons/PillRow';
+import {DateTimeField} from 'src/components/inputs/DateTimeField';
+import {Field} from 'src/components/inputs/Field';
+import {FormTextField} from 'src/components/inputs/FormTextField';
+import {useField} from 'src/hooks/forms/useField';
+
+import {REMINDER_LABELS, TYPE_LOOKS} from '../labels';
+import {InviteesField} from './InviteesField';
+
+const TYPES = EVENT_TYPES.map(value => ({
+  value,
+  label: TYPE_LOOKS[value].label,
+}));
+const REMINDERS: Option<EventInput['reminderMinutes']>[] = [
+  {value: null, label: 'None'},
+  ...REMINDER_MINUTES.map(value => ({value, label: REMINDER_LABELS[value]})),
+];
+
+type Props = {control: Control<EventInput, unknown, EventInput>};
+
+export function EventFields({control}: Props) {
+  const type = useField(control, 'type');
+  const start = useField(control, 'startAt');
+  const end = useField(control, 'endAt');
+  const invitees = useField(control, 'inviteeIds');
+  const reminder = useField(control, 'reminderMinutes');
+
+  /** The end goes along, so that the event keeps its length. */
+  function moveStart(startAt: string) {
+    const length = Date.parse(end.value) - Date.parse(start.value);
+    start.onChange(startAt);
+    if (startAt && length > 0)
+      end.onChange(new Date(Date.parse(startAt) + length).toISOString());
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What is it?"
+        limit={LIMITS.eventTitle}
+      />
+      <Field label="Type">
+        <PillRow
+          label="Type"
+          options={TYPES}
+          value={type.value}
+          onChange={type.onChange}
+        />
+      </Field>
+      <DateTimeField {...start} label="Starts" onChange={moveStart} />
+      <DateTimeField {...end} label="Ends" />
+      <FormTextField
+        control={control}
+        name="location"
+        label="Location"
+        placeholder="Where is it?"
+        optional
+        limit={LIMITS.eventLocation}
+      />
+      <InviteesField {...invitees} />
+      <Field label="Reminder before the start">
+        <PillRow
+          label="Reminder"
+          options={REMINDERS}
+          value={reminder.value}
+          onChange={reminder.onChange}
+        />
+      </Field>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type {CalendarEvent, EventType, RsvpAnswer} from '@staffroom/protocol';
+import {format, isSameDay} from 'date-fns';
+import type {IconName} from 'src/components/text/Icon';
+import {momentLabel} from 'src/helpers/momentLabel';
+import type {Tone} from 'src/theme';
+
+type Look = {label: string; tone: Tone; icon: IconName};
+
+/** Each has a shape as well as a colour, which is all that fits under a day of the month. */
+export const TYPE_LOOKS: Record<EventType, Look> = {
+  shift: {label: 'Shift', tone: 'info', icon: 'square'},
+  meeting: {label: 'Meeting', tone: 'accent', icon: 'circle'},
+  event: {label: 'Event', tone: 'warning', icon: 'triangle'},
+};
+
+export const ANSWER_LOOKS: Record<RsvpAnswer, Look> = {
+  going: {label: 'Going', tone: 'success', icon: 'check'},
+  maybe: {label: 'Maybe', tone: 'neutral', icon: 'help'},
+  no: {label: 'Not going', tone: 'neutral', icon: 'close'},
+};
+
+export const REMINDER_LABELS = {15: '15 min', 60: '1 hour', 1440: '1 day'};
+
+/** "Today, 9:00 AM – 5:00 PM". Under the heading of a `day`, that day goes without saying. */
+export function timesLabel(
+  {startAt, endAt}: CalendarEvent,
+  now: number,
+  day?: Date,
+) {
+  const label = (time: string, known?: Date | string) =>
+    known && isSameDay(time, known)
+      ? format(time, 'p')
+      : momentLabel(time, now);
+  return `${label(startAt, day)} – ${label(endAt, day ?? startAt)}`;
+}
