@@ -3,6 +3,7 @@ import {type User, hasRole} from '@staffroom/protocol';
 import {calendarRoutes} from 'src/screens/calendar/routes';
 import {chatsRoutes} from 'src/screens/chats/routes';
 import {profileRoutes} from 'src/screens/profile/routes';
+import {recognitionRoutes} from 'src/screens/recognition/routes';
 import {signInRoutes} from 'src/screens/signIn/routes';
 import {staffRoutes} from 'src/screens/staff/routes';
 import {tasksRoutes} from 'src/screens/tasks/routes';
@@ -14,6 +15,7 @@ const FEATURES = [
   chatsRoutes,
   tasksRoutes,
   calendarRoutes,
+  recognitionRoutes,
   profileRoutes,
   staffRoutes,
 ];

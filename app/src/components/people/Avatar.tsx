@@ -1,15 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
+import {usePerson} from 'src/hooks/people/usePerson';
 import {avatarTones, radii, sizes} from 'src/theme';
 
+import {AvatarPhoto} from './AvatarPhoto';
 import {initialsOf} from './initials';
 
 const INITIALS_SHARE = 0.38;
 const ICON_SHARE = 0.55;
 
 type Props = {
-  /** Chooses the colour, so a person keeps theirs through a change of name. */
+  /** Finds a person's photo, and chooses a colour that outlasts a change of name. */
   id: string;
   name: string;
   size?: keyof typeof sizes.avatar;
@@ -21,6 +23,7 @@ export function Avatar({id, name, size = 'md', icon}: Props) {
   const {fill, ink} = toneOf(id);
   const side = sizes.avatar[size];
   const initials = icon ? '' : initialsOf(name);
+  const photoKey = usePerson(id)?.photoUrl?.split('/').at(-1);
   return (
     <View
       aria-hidden
@@ -45,6 +48,8 @@ export function Avatar({id, name, size = 'md', icon}: Props) {
           style={{color: ink, fontSize: side * ICON_SHARE}}
         />
       )}
+      {/* Keyed, since a list's reused row must never show the last row's face. */}
+      {!!photoKey && <AvatarPhoto key={photoKey} photoKey={photoKey} />}
     </View>
   );
 }

@@ -11,13 +11,20 @@ import {PeoplePicker} from './PeoplePicker';
 type Props = {
   initialIds: string[];
   max: number;
+  excludedId?: string;
   /** Hears of each tap, so that closing the sheet in any way keeps the choice. */
   onChange: (personIds: string[]) => void;
   onDone: () => void;
 };
 
 /** The sheet of a `PeopleField`. */
-export function PeopleChoices({initialIds, max, onChange, onDone}: Props) {
+export function PeopleChoices({
+  initialIds,
+  max,
+  excludedId,
+  onChange,
+  onDone,
+}: Props) {
   const toast = useToast();
   const everyone = usePeople();
   const [chosenIds, setChosenIds] = useState(initialIds);
@@ -26,9 +33,12 @@ export function PeopleChoices({initialIds, max, onChange, onDone}: Props) {
   const people = useMemo(
     () => [
       ...everyone.filter(({id}) => initialIds.includes(id)),
-      ...everyone.filter(({id, active}) => active && !initialIds.includes(id)),
+      ...everyone.filter(
+        ({id, active}) =>
+          active && id !== excludedId && !initialIds.includes(id),
+      ),
     ],
-    [everyone, initialIds],
+    [everyone, initialIds, excludedId],
   );
 
   function pick({id}: User) {

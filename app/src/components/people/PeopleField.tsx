@@ -20,10 +20,19 @@ type Props = FieldProps & {
   title: string;
   /** With 1, a tap chooses the person and closes the sheet. */
   max: number;
+  /** Someone who cannot be chosen. */
+  excludedId?: string;
 };
 
 /** Chooses among the active staff, oneself included. */
-export function PeopleField({value, onChange, title, max, ...field}: Props) {
+export function PeopleField({
+  value,
+  onChange,
+  title,
+  max,
+  excludedId,
+  ...field
+}: Props) {
   const sheet = useSheet();
   const chosen = usePeople().filter(person => value.includes(person.id));
   return (
@@ -49,6 +58,7 @@ export function PeopleField({value, onChange, title, max, ...field}: Props) {
             <PeopleChoices
               initialIds={value}
               max={max}
+              excludedId={excludedId}
               onChange={onChange}
               onDone={sheet.close}
             />

@@ -7,7 +7,10 @@ import {PersonSummary} from 'src/components/people/PersonSummary';
 import {useMe} from 'src/hooks/account/useMe';
 import type {ScreenProps} from 'src/navigation/types';
 
+import {AlertSwitches} from './components/AlertSwitches';
 import {AlertsRow} from './components/AlertsRow';
+import {PhotoRows} from './components/PhotoRows';
+import {SectionTitle} from './components/SectionTitle';
 import {useSignOut} from './hooks/useSignOut';
 
 export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
@@ -18,7 +21,13 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
       <ScreenHeader title="Profile" onBack={() => navigation.goBack()} />
       <ScrollView>
         <PersonSummary person={me} />
-        <AlertsRow />
+        <ListRow
+          chevron
+          icon="account-edit-outline"
+          title="Change name"
+          onPress={() => navigation.navigate('ProfileName')}
+        />
+        <PhotoRows hasPhoto={me.photoUrl !== null} />
         {hasRole(me, 'superAdmin') && (
           <ListRow
             chevron
@@ -28,6 +37,10 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
             onPress={() => navigation.navigate('Staff')}
           />
         )}
+        <SectionTitle>Notifications</SectionTitle>
+        <AlertsRow />
+        <AlertSwitches />
+        <SectionTitle>Account</SectionTitle>
         <ListRow danger icon="logout" title="Sign out" onPress={askToSignOut} />
       </ScrollView>
     </Screen>

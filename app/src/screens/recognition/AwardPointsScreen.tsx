@@ -1,0 +1,72 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {type AwardInput, LIMITS, awardInputSchema} from '@staffroom/protocol';
+import {Controller, useForm, useWatch} from 'react-hook-form';
+import {FormTextField} from 'src/components/inputs/FormTextField';
+import {SaveScreen} from 'src/components/layout/SaveScreen';
+import {useToast} from 'src/contexts/ToastContext';
+import {useMe} from 'src/hooks/account/useMe';
+import {usePerson} from 'src/hooks/people/usePerson';
+import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
+import {recognitionApi} from 'src/redux/recognitionApi';
+import {z} from 'zod';
+
+import {ColleagueField} from './components/ColleagueField';
+import {PointsField} from './components/PointsField';
+import {pointsLabel} from './labels';
+import {parsePoints} from './typedPoints';
+
+const formSchema = awardInputSchema.extend({
+  points: z.string().transform(parsePoints).pipe(awardInputSchema.shape.points),
+});
+
+export function AwardPointsScreen() {
+  const toast = useToast();
+  const me = useMe();
+  const withKey = useIdempotencyKey();
+  const [awardPoints] = recognitionApi.useAwardPointsMutation();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {toUserId: '', points: '5', reason: ''},
+    shouldFocusError: false,
+  });
+  const {control} = form;
+  const colleague = usePerson(useWatch({control, name: 'toUserId'}));
+
+  async function save(award: AwardInput) {
+    await withKey(award, key => awardPoints({award, key}).unwrap());
+    toast.show(
+      `${pointsLabel(award.points)} awarded to ${colleague?.displayName ?? 'your colleague'}`,
+    );
+  }
+
+  return (
+    <SaveScreen title="Award points" action="Award" form={form} save={save}>
+      <ColleagueField
+        control={control}
+        name="toUserId"
+        title="Award points to"
+        excludedId={me.id}
+      />
+      <Controller
+        control={control}
+        name="points"
+        render={({field, fieldState}) => (
+          <PointsField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="What did they do well?"
+        hint="They see this with their points."
+        limit={LIMITS.awardReason}
+        multiline
+      />
+    </SaveScreen>
+  );
+}

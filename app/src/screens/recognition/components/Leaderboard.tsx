@@ -1,0 +1,67 @@
+import type {LeaderboardPeriod} from '@staffroom/protocol';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {PillRow} from 'src/components/buttons/PillRow';
+import {Text} from 'src/components/text/Text';
+import {recognitionApi} from 'src/redux/recognitionApi';
+import {spacing} from 'src/theme';
+
+import {EmployeeOfMonthCard} from '../EmployeeOfMonthCard';
+import {pointsLabel} from '../labels';
+import {PagedList} from './PagedList';
+import {StandingRow} from './StandingRow';
+
+const PERIODS = [
+  {value: 'month', label: 'This month'},
+  {value: 'all', label: 'All time'},
+] as const;
+
+type Props = {canAward: boolean};
+
+export function Leaderboard({canAward}: Props) {
+  const [period, setPeriod] = useState<LeaderboardPeriod>('month');
+  const query = recognitionApi.useLeaderboardInfiniteQuery(period);
+  const {own, items = []} = query.currentData?.pages[0] ?? {};
+  const noPoints =
+    period === 'month' ? 'no points this month' : 'no points yet';
+  return (
+    <PagedList
+      query={query}
+      keyOf={standing => standing.userId}
+      renderRow={standing => <StandingRow standing={standing} />}
+      header={
+        <View style={styles.header}>
+          <EmployeeOfMonthCard withPicker />
+          <PillRow
+            label="Period"
+            options={PERIODS}
+            value={period}
+            onChange={setPeriod}
+          />
+          {items.length > 0 && (
+            <Text color="textSecondary">
+              {own
+                ? `You are number ${own.rank}, with ${pointsLabel(own.points)}.`
+                : `You have ${noPoints}.`}
+            </Text>
+          )}
+        </View>
+      }
+      empty={{
+        icon: 'trophy-outline',
+        title: period === 'month' ? 'No points this month' : 'No points yet',
+        message: canAward
+          ? 'Tap the pink button to thank a colleague for good work.'
+          : 'When a manager awards points, the ranking appears here.',
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,23 @@
+import {useNow} from 'src/hooks/ui/useNow';
+import {recognitionApi} from 'src/redux/recognitionApi';
+
+import {AwardRow} from './AwardRow';
+import {PagedList} from './PagedList';
+
+export function PointsHistory() {
+  const now = useNow();
+  const query = recognitionApi.usePointsHistoryInfiniteQuery();
+  return (
+    <PagedList
+      query={query}
+      keyOf={award => award.id}
+      renderRow={award => <AwardRow award={award} now={now} />}
+      empty={{
+        icon: 'star-outline',
+        title: 'No points yet',
+        message:
+          'When a manager awards you points, they appear here with the reason.',
+      }}
+    />
+  );
+}
