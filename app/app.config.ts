@@ -10,6 +10,14 @@ const applicationId = process.env.APP_ID ?? 'app.staffroom';
 const cameraPermission =
   'Staffroom uses the camera for photos in chats and tasks, and for video calls.';
 const microphonePermission = 'Staffroom uses the microphone for calls.';
+const locationPermission =
+  'Staffroom shares the location of field staff with their super admins, only during a shift.';
+
+/** Google restricts a key to one platform. */
+const mapsKeys = {
+  android: process.env.GOOGLE_MAPS_KEY_ANDROID,
+  ios: process.env.GOOGLE_MAPS_KEY_IOS,
+};
 
 const config: ExpoConfig = {
   name: 'Staffroom',
@@ -49,11 +57,32 @@ const config: ExpoConfig = {
         microphonePermission,
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: locationPermission,
+        locationAlwaysAndWhenInUsePermission: locationPermission,
+        locationAlwaysPermission: locationPermission,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: mapsKeys.android,
+        iosGoogleMapsApiKey: mapsKeys.ios,
+      },
+    ],
   ],
   experiments: {baseUrl: '/app'},
   extra: {
     /** Without it, the phone app asks for the company's server at sign-in. */
     serverUrl: process.env.APP_SERVER_URL,
+    mapPlatforms: Object.entries(mapsKeys).flatMap(([platform, key]) =>
+      key ? [platform] : [],
+    ),
   },
 };
 

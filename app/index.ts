@@ -1,4 +1,6 @@
 import 'src/configureZod';
+// The background task must be defined even when the system starts the app with no screen.
+import 'src/device/locator';
 
 import {registerRootComponent} from 'expo';
 

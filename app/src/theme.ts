@@ -54,6 +54,7 @@ export const colors = {
   quoteOtherStripe: '#646464',
   highlight: 'rgba(211, 51, 144, 0.16)',
   reactionBorder: '#C4CBD5',
+  markerGrey: '#6B6F76',
   callAccept: '#28A873',
   callDecline: '#D02C1E',
 } as const;

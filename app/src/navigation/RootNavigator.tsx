@@ -9,7 +9,7 @@ import {colors} from 'src/theme';
 
 import {TabNavigator} from './TabNavigator';
 import {Alerts} from './components/Alerts';
-import {WithOfflineNotice} from './components/WithOfflineNotice';
+import {WithNotices} from './components/WithNotices';
 import {navigationRef} from './navigationRef';
 import {screensFor} from './routes';
 import type {RootParamList} from './types';
@@ -45,7 +45,7 @@ export function RootNavigator() {
           `${String(options?.title ?? route?.name ?? '')} · Staffroom`,
       }}>
       <OverlayProviders>
-        <WithOfflineNotice>
+        <WithNotices>
           <Stack.Navigator
             screenOptions={{headerShown: false, cardStyle: styles.card}}>
             {user && <Stack.Screen name="Tabs" component={TabNavigator} />}
@@ -58,7 +58,7 @@ export function RootNavigator() {
               />
             ))}
           </Stack.Navigator>
-        </WithOfflineNotice>
+        </WithNotices>
         {user && readyFor === user.id && <Alerts />}
       </OverlayProviders>
     </NavigationContainer>

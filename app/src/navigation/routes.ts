@@ -2,11 +2,13 @@ import type {LinkingOptions} from '@react-navigation/native';
 import {type User, hasRole} from '@staffroom/protocol';
 import {calendarRoutes} from 'src/screens/calendar/routes';
 import {chatsRoutes} from 'src/screens/chats/routes';
+import {mapRoutes} from 'src/screens/map/routes';
 import {profileRoutes} from 'src/screens/profile/routes';
 import {recognitionRoutes} from 'src/screens/recognition/routes';
 import {signInRoutes} from 'src/screens/signIn/routes';
 import {staffRoutes} from 'src/screens/staff/routes';
 import {tasksRoutes} from 'src/screens/tasks/routes';
+import {trackingRoutes} from 'src/screens/tracking/routes';
 
 import type {FeatureRoutes, RootParamList, ScreenRoute} from './types';
 
@@ -18,6 +20,8 @@ const FEATURES = [
   recognitionRoutes,
   profileRoutes,
   staffRoutes,
+  trackingRoutes,
+  mapRoutes,
 ];
 
 type ScreenName = keyof RootParamList;
@@ -31,8 +35,9 @@ export const tabs = FEATURES.flatMap(({tab}) => tab ?? []);
 /** A screen that the person may not use is absent, so no link or stale history can open it. */
 export const screensFor = (user: User | null) =>
   user
-    ? FEATURES.flatMap(listScreens).filter(([, {leastRole = 'employee'}]) =>
-        hasRole(user, leastRole),
+    ? FEATURES.flatMap(listScreens).filter(
+        ([, {leastRole = 'employee', fieldStaffOnly}]) =>
+          hasRole(user, leastRole) && (user.isFieldStaff || !fieldStaffOnly),
       )
     : listScreens(signInRoutes);
 

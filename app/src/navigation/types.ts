@@ -36,6 +36,7 @@ export interface ScreenRoute<Name extends keyof RootParamList> {
   /** For the browser's tab and history. */
   title: string;
   leastRole?: Role;
+  fieldStaffOnly?: boolean;
   component: FunctionComponent<ScreenProps<Name>>;
 }
 

@@ -5,6 +5,7 @@ import {createTransform, persistReducer} from 'redux-persist';
 import {api} from './api';
 import {authSlice} from './authSlice';
 import {liveReducers} from './live';
+import {locationSlice} from './location/locationSlice';
 import {photoDraftsSlice} from './photoDraftsSlice';
 import {searchApi} from './searchApi';
 import {repliesToStore} from './storedReplies';
@@ -39,6 +40,7 @@ export const rootReducer = combineReducers({
   ),
   [searchApi.reducerPath]: searchApi.reducer,
   topicChanges,
+  location: locationSlice.reducer,
   photoDrafts: persistReducer(
     {...stored, key: 'photoDrafts'},
     photoDraftsSlice.reducer,

@@ -15,6 +15,7 @@ import {
   started,
 } from './authSlice';
 import {startLive} from './live';
+import {startSharing} from './location';
 import {wipePhotosOnLeaving} from './photoWipe';
 import {startReminders} from './reminders';
 import {createStore} from './store';
@@ -47,6 +48,7 @@ export function startStore() {
     startLive(store);
     sendTaskWork(store);
     startAlerts(store);
+    startSharing(store);
     startReminders(store);
   });
   return store;

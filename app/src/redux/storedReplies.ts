@@ -33,6 +33,9 @@ const NEEDED_OFFLINE = [
   'alertSettings(undefined)',
 ];
 
+/** Positions go after 24 hours, and a closed app could not delete them. */
+const NEVER_STORED = 'latestLocations(undefined)';
+
 /** One's own tasks, then the newest replies that fit, each as it last succeeded. */
 export function repliesToStore(
   queries: Record<string, CachedQuery | undefined>,
@@ -45,7 +48,7 @@ export function repliesToStore(
   const kept: Record<string, CachedQuery> = {};
   let room = MAX_CHARACTERS;
   for (const [key, query] of byNeed) {
-    if (query?.data === undefined) continue;
+    if (query?.data === undefined || key === NEVER_STORED) continue;
     for (const data of shortenings(query.data)) {
       const reply = {
         ...query,

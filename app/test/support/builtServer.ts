@@ -7,19 +7,31 @@ import path from 'node:path';
 
 export const ADMIN_EMAIL = 'admin@example.com';
 
+const MOVABLE_CLOCK = `data:text/javascript,
+  const realNow = Date.now;
+  let offset = 0;
+  Date.now = () => realNow() + offset;
+  process.on('message', ms => process.send(offset += ms));
+  process.channel.unref();`;
+
 /** The real server as a child process, since Jest's phone environment cannot load it. */
 export async function startBuiltServer() {
   const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'staffroom-screens-'));
   const child = spawn(
     process.execPath,
-    [path.join(__dirname, '../../../server/dist/main.js')],
+    [
+      '--import',
+      MOVABLE_CLOCK,
+      path.join(__dirname, '../../../server/dist/main.js'),
+    ],
     {
       env: {DATA_DIR, ADMIN_EMAIL, PORT: '0'},
+      stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     },
   );
   let output = '';
-  child.stdout.on('data', text => (output += text));
-  child.stderr.on('data', text => (output += text));
+  child.stdout!.on('data', text => (output += text));
+  child.stderr!.on('data', text => (output += text));
 
   const printed = (pattern: RegExp) =>
     waitFor(() => {
@@ -34,6 +46,10 @@ export async function startBuiltServer() {
       const code = await printed(/Mail to \S+: .*?(\d{6})/);
       output = '';
       return code;
+    },
+    async advanceClock(ms: number) {
+      child.send(ms);
+      await once(child, 'message');
     },
     async stop() {
       child.kill();

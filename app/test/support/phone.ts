@@ -40,3 +40,6 @@ jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
   requestCalendarPermissionsAsync: jest.fn(async () => ({granted: true})),
 }));
+jest.mock('expo-location', () => require('./location'));
+jest.mock('expo-task-manager', () => require('./location'));
+jest.mock('react-native-maps', () => require('./maps'));

@@ -1,4 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {hasRole} from '@staffroom/protocol';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from 'src/components/buttons/IconButton';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {Avatar} from 'src/components/people/Avatar';
@@ -16,18 +18,28 @@ export function TabHeader({title}: Props) {
     <ScreenHeader
       title={title}
       right={
-        <Touchable
-          aria-label="Profile"
-          onPress={() => navigation.navigate('Profile')}
-          style={styles.target}>
-          <Avatar id={me.id} name={me.displayName} size="sm" />
-        </Touchable>
+        <View style={styles.actions}>
+          {hasRole(me, 'superAdmin') && (
+            <IconButton
+              icon="map-outline"
+              label="Live map"
+              onPress={() => navigation.navigate('LiveMap')}
+            />
+          )}
+          <Touchable
+            aria-label="Profile"
+            onPress={() => navigation.navigate('Profile')}
+            style={styles.target}>
+            <Avatar id={me.id} name={me.displayName} size="sm" />
+          </Touchable>
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
+  actions: {flexDirection: 'row'},
   target: {
     width: sizes.touch,
     height: sizes.touch,

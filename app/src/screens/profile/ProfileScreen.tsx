@@ -28,6 +28,24 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
           onPress={() => navigation.navigate('ProfileName')}
         />
         <PhotoRows hasPhoto={me.photoUrl !== null} />
+        {me.isFieldStaff && (
+          <ListRow
+            chevron
+            icon="map-marker-radius-outline"
+            title="Tracking status"
+            subtitle="Your shift and location sharing"
+            onPress={() => navigation.navigate('Tracking')}
+          />
+        )}
+        {hasRole(me, 'superAdmin') && (
+          <ListRow
+            chevron
+            icon="map-outline"
+            title="Live map"
+            subtitle="Where field staff are now"
+            onPress={() => navigation.navigate('LiveMap')}
+          />
+        )}
         {hasRole(me, 'superAdmin') && (
           <ListRow
             chevron

@@ -1,0 +1,94 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {Pill} from 'src/components/buttons/Pill';
+import {Screen} from 'src/components/layout/Screen';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
+import {useSheet} from 'src/contexts/SheetContext';
+import {hasMap} from 'src/device/PinMap';
+import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
+import type {ScreenProps} from 'src/navigation/types';
+
+import {SightingRow} from './components/SightingRow';
+import {SightingSheet} from './components/SightingSheet';
+import {SightingsMap} from './components/SightingsMap';
+import {useLatestLocations} from './hooks/useLatestLocations';
+import {useSightings} from './hooks/useSightings';
+
+export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
+  const query = useLatestLocations();
+  const sightings = useSightings();
+  const pull = usePullToRefresh(query.refetch);
+  const sheet = useSheet();
+  const [isMapShown, setIsMapShown] = useState(hasMap);
+  const liveCount = sightings?.filter(
+    ({standing}) => standing === 'live',
+  ).length;
+
+  const open = (userId: string) =>
+    sheet.open({
+      title:
+        sightings?.find(({person}) => person.id === userId)?.person
+          .displayName ?? '',
+      content: <SightingSheet userId={userId} />,
+      flush: true,
+    });
+
+  function content() {
+    if (!sightings?.length) {
+      return (
+        <ReadState
+          query={query}
+          isKnown={sightings !== undefined}
+          empty={{
+            icon: 'map-marker-account-outline',
+            title: 'No field staff yet',
+            message:
+              'Mark someone as field staff, and they can share their location on shift.',
+            action: {
+              label: 'Staff admin',
+              onPress: () => navigation.navigate('Staff'),
+            },
+          }}
+        />
+      );
+    }
+    if (isMapShown)
+      return <SightingsMap sightings={sightings} onPress={open} />;
+    return (
+      <FlashList
+        {...pull}
+        data={sightings}
+        keyExtractor={({person}) => person.id}
+        maintainVisibleContentPosition={{disabled: true}}
+        renderItem={({item}) => (
+          <SightingRow sighting={item} onPress={() => open(item.person.id)} />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Live map"
+        subtitle={
+          sightings?.length
+            ? `${liveCount} of ${sightings.length} field staff live`
+            : undefined
+        }
+        onBack={() => navigation.goBack()}
+        right={
+          hasMap() && (
+            <Pill
+              label={isMapShown ? 'Show list' : 'Show map'}
+              onPress={() => setIsMapShown(!isMapShown)}
+            />
+          )
+        }
+      />
+      {sightings && <OutOfDate {...query} />}
+      {content()}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import {useMemo} from 'react';
+import {usePeople} from 'src/hooks/people/usePeople';
+import {useNow} from 'src/hooks/ui/useNow';
+import {locationsApi} from 'src/redux/locationsApi';
+
+import {sightingsOf} from '../sightings';
+
+/** What was last read, ageing as time passes. Undefined until there is something to show. */
+export function useSightings() {
+  const {data} =
+    locationsApi.endpoints.latestLocations.useQueryState(undefined);
+  const people = usePeople();
+  const now = useNow();
+  return useMemo(
+    () =>
+      data && people.length > 0 ? sightingsOf(people, data, now) : undefined,
+    [people, data, now],
+  );
+}

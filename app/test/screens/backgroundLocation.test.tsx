@@ -1,0 +1,245 @@
+import {waitFor} from '@testing-library/react-native';
+
+import {startFieldCompany} from '../support/fieldCompany';
+import {gps} from '../support/location';
+
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+const HOUR = 60 * MINUTE;
+const DEGREES_PER_METRE = 1 / 111_195;
+
+// What a phone keeps between runs of the app. A run that was killed can no longer reach it.
+const mockPhone = {
+  run: 0,
+  disk: new Map<string, string>(),
+  keychain: false as object | false,
+  isKeychainBroken: false,
+};
+function mockWhileAlive(methods: Record<string, (...args: any[]) => unknown>) {
+  const {run} = mockPhone;
+  return Object.fromEntries(
+    Object.entries(methods).map(([name, method]) => [
+      name,
+      async (...args: any[]) =>
+        run === mockPhone.run ? method(...args) : new Promise(() => {}),
+    ]),
+  );
+}
+jest.mock('@react-native-async-storage/async-storage', () =>
+  mockWhileAlive({
+    getItem: key => mockPhone.disk.get(key) ?? null,
+    setItem: (key, value) => mockPhone.disk.set(key, value),
+    removeItem: key => mockPhone.disk.delete(key),
+    getAllKeys: () => [...mockPhone.disk.keys()],
+  }),
+);
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
+  STORAGE_TYPE: {},
+  ...mockWhileAlive({
+    getGenericPassword() {
+      if (mockPhone.isKeychainBroken) throw new Error('The keychain is locked');
+      return mockPhone.keychain;
+    },
+    setGenericPassword: (_, password) => (mockPhone.keychain = {password}),
+    resetGenericPassword: () => (mockPhone.keychain = false),
+  }),
+}));
+
+let company: Awaited<ReturnType<typeof startFieldCompany>>;
+let clockOffset: number;
+let worker: any;
+let store: any;
+
+const realNow = Date.now;
+
+beforeEach(async () => {
+  clockOffset = 0;
+  Date.now = () => realNow() + clockOffset;
+  Object.assign(mockPhone, {
+    disk: new Map(),
+    keychain: false,
+    isKeychainBroken: false,
+  });
+  gps.running.clear();
+  gps.background = {granted: true};
+  company = await startFieldCompany();
+  worker = await company.hire('Farid');
+});
+afterEach(async () => {
+  mockPhone.run++;
+  Date.now = realNow;
+  await company.stop();
+});
+
+function kill(nextState: 'active' | 'background') {
+  mockPhone.run++;
+  gps.tasks.clear();
+  jest.resetModules();
+  require('react-native').AppState.currentState = nextState;
+}
+
+/** As when the system wakes a closed app for a fix: the entry file runs, and nothing is drawn. */
+function restartHeadless() {
+  kill('background');
+  require('../../index');
+}
+
+const sharing = () => require('src/redux/location').sharing();
+const signIn = (session: object) =>
+  store.dispatch(require('src/redux/session').signIn(session));
+
+async function startShift(expected = 'sharing') {
+  kill('active');
+  store = require('src/redux/startStore').startStore();
+  await waitFor(() => expect(store.getState().auth.status).toBe('signedOut'));
+  store.dispatch(require('src/redux/authSlice').serverChosen(company.url));
+  await signIn(worker);
+  await sharing().setOnShift(true);
+  await waitFor(() => {
+    expect(store.getState().location.shift.reported.status).toBe(expected);
+    expect(mockPhone.disk.get('persist:auth')).toContain(worker.user.id);
+  });
+}
+
+async function pass(ms: number) {
+  clockOffset += ms;
+  await company.advanceClock(ms);
+}
+
+/** Hands the task a fix, even one that the system had queued before it was told to stop. */
+async function fix(metresNorth = 0, timestamp = Date.now()) {
+  const coords = {
+    latitude: metresNorth * DEGREES_PER_METRE,
+    longitude: 0,
+    accuracy: 9,
+  };
+  const [task] = gps.tasks.values();
+  await task({data: {locations: [{coords, timestamp}]}});
+}
+
+async function onServer() {
+  const {items, serverTime} = await company.asAdmin('GET', '/locations/latest');
+  const [{status, at, lat} = {} as any] = items;
+  return {
+    count: items.length,
+    status,
+    at,
+    age: Date.parse(serverTime) - Date.parse(at),
+    metresNorth: Math.round(lat / DEGREES_PER_METRE),
+  };
+}
+
+test.each([
+  {phone: 'still', metresPerFix: 0, pings: 4},
+  {phone: 'moving', metresPerFix: 40, pings: 11},
+])(
+  'over 15 minutes, the background task of a $phone phone keeps the latest position under 10 minutes old',
+  async ({metresPerFix, pings}) => {
+    await startShift();
+    expect(gps.running.size).toBe(1);
+    const times = new Set();
+    for (let count = 0; count <= 30; count++) {
+      if (count === 0 || count === 14) restartHeadless();
+      await fix(count * metresPerFix);
+      const {status, at, age, metresNorth} = await onServer();
+      expect(status).toBe('sharing');
+      expect(age).toBeLessThan(10 * MINUTE);
+      expect(count * metresPerFix - metresNorth).toBeLessThan(100);
+      times.add(at);
+      await pass(31 * SECOND);
+    }
+    expect(times.size).toBe(pings);
+  },
+);
+
+test('a keychain that throws during a ping signs nobody out, and the ping is retried', async () => {
+  await startShift();
+  mockPhone.isKeychainBroken = true;
+  await fix(500);
+  expect((await onServer()).at).toBeNull();
+  expect(store.getState().auth.status).toBe('signedIn');
+
+  mockPhone.isKeychainBroken = false;
+  await pass(30 * SECOND);
+  await fix(500);
+  expect((await onServer()).metresNorth).toBe(500);
+});
+
+test('the end of a shift that could not be reported is reported later, with no position', async () => {
+  await startShift();
+  mockPhone.isKeychainBroken = true;
+  await sharing().setOnShift(false);
+  await sharing().check();
+  expect(gps.running.size).toBe(0);
+  expect((await onServer()).status).toBe('sharing');
+
+  mockPhone.isKeychainBroken = false;
+  restartHeadless();
+  await fix();
+  expect((await onServer()).count).toBe(0);
+});
+
+test.each([
+  {error: 2 * HOUR, stamp: 'its own clock'},
+  {error: -2 * HOUR, stamp: 'its own clock'},
+  {error: 2 * HOUR, stamp: 'the satellites'},
+])(
+  'a phone that is $error ms out, with fixes timed by $stamp, shows as fresh',
+  async ({error, stamp}) => {
+    clockOffset = error;
+    await startShift();
+    await fix(0, stamp === 'the satellites' ? realNow() : Date.now());
+    expect((await onServer()).age).toBeLessThan(MINUTE);
+  },
+);
+
+test('a position remembered from before the shift is not sent', async () => {
+  await startShift();
+  await fix(0, Date.now() - HOUR);
+  expect((await onServer()).at).toBeNull();
+});
+
+test('without the background permission the server is told so, and gets no position', async () => {
+  gps.background = {granted: false};
+  await startShift('noPermission');
+  await fix();
+  expect(await onServer()).toMatchObject({status: 'noPermission', at: null});
+});
+
+test('a shift ends after 12 hours, with a notice', async () => {
+  await startShift();
+  await fix();
+  await pass(12 * HOUR);
+  restartHeadless();
+  await fix(900);
+  expect(await onServer()).toMatchObject({status: 'offShift', metresNorth: 0});
+  expect(gps.running.size).toBe(0);
+  const [notice] = require('expo-notifications').system.tray.values();
+  expect(notice.content.title).toBe('Your shift ended after 12 hours');
+});
+
+test('the next person on the phone does not inherit the shift', async () => {
+  await startShift();
+  await store.dispatch(require('src/redux/session').signOut());
+  await signIn(await company.hire('Tom'));
+  await fix();
+  expect(gps.running.size).toBe(0);
+  expect((await onServer()).count).toBe(0);
+  expect(mockPhone.disk.has('location/shift')).toBe(false);
+});
+
+test('an expired session stops the updates', async () => {
+  await startShift();
+  mockPhone.keychain = false;
+  await fix();
+  await waitFor(() => expect(gps.running.size).toBe(0));
+});
+
+test('losing the field flag stops the updates', async () => {
+  await startShift();
+  await company.asAdmin('PATCH', `/users/${worker.user.id}`, {
+    isFieldStaff: false,
+  });
+  await waitFor(() => expect(gps.running.size).toBe(0));
+});
