@@ -17,7 +17,7 @@ export type {Company, Person} from './company';
 export type AppWindow = {
   /** Takes paths such as `/app/`. */
   page: Page;
-  /** Signs in from the sign-in screen, with the mailed code. */
+  /** Signs in from the sign-in screen, with the mailed code, and opens Chats. */
   signIn: (email: string) => Promise<void>;
   /** Drops the API and the socket. The page itself still loads. */
   cut: () => void;
@@ -72,6 +72,7 @@ export const test = base.extend<Fixtures>({
         const ask = () => askForCode(page, email);
         await enterCode(page, await server.mailedCode(email, ask));
         await expectSignedIn(page);
+        await page.getByRole('tab', {name: /^Chats/}).click();
       }
       if (person) await signIn(person.email);
       return {page, signIn, cut, restore};

@@ -5,9 +5,9 @@ import {AlertsOffer} from './components/AlertsOffer';
 import {TabBar} from './components/TabBar';
 import {TabHeader} from './components/TabHeader';
 import {tabs} from './routes';
-import type {TabName} from './types';
+import type {TabParams} from './types';
 
-const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
   return (

@@ -21,6 +21,11 @@ function isChatOpen(id: string) {
   return route?.name === 'Conversation' && route.params.conversationId === id;
 }
 
+function isAnnouncementOpen(id: string) {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === 'Announcement' && route.params.announcementId === id;
+}
+
 const isOnTab = (tab: TabName) =>
   String(navigationRef.getCurrentRoute()?.name) === tab;
 
@@ -40,6 +45,15 @@ const TARGETS: Partial<
     isShowing: () => false,
     open: eventId => navigationRef.navigate('EventDetail', {eventId}),
   },
+  announcement: {
+    isShowing: isAnnouncementOpen,
+    open(announcementId) {
+      if (isAnnouncementOpen(announcementId)) return;
+      navigationRef.dispatch(
+        StackActions.push('Announcement', {announcementId}),
+      );
+    },
+  },
   chat: {
     isShowing: id => isOnTab('Chats') || isChatOpen(id),
     open(conversationId) {
@@ -48,11 +62,10 @@ const TARGETS: Partial<
   },
 };
 
-/** Where a summary leads. */
-const LISTS: Record<AlertCategory, TabName> = {
+/** Where a summary leads. Announcements have their list off the tabs. */
+const LISTS: Record<Exclude<AlertCategory, 'announcements'>, TabName> = {
   tasks: 'Tasks',
   chat: 'Chats',
-  announcements: 'Home',
   calendar: 'Calendar',
   recognition: 'Recognition',
 };
@@ -60,10 +73,12 @@ const LISTS: Record<AlertCategory, TabName> = {
 export function openAlert({target, category}: Alert) {
   const destination = target && TARGETS[target.kind];
   if (destination) destination.open(target.id);
+  else if (category === 'announcements')
+    navigationRef.navigate('Announcements');
   else navigationRef.navigate('Tabs', {screen: LISTS[category]}, {pop: true});
 }
 
 export function isAlertOnScreen({target, category}: Alert) {
-  if (!target) return isOnTab(LISTS[category]);
+  if (!target) return category !== 'announcements' && isOnTab(LISTS[category]);
   return TARGETS[target.kind]?.isShowing(target.id) ?? false;
 }

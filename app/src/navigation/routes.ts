@@ -1,7 +1,9 @@
 import type {LinkingOptions} from '@react-navigation/native';
 import {type User, hasRole} from '@staffroom/protocol';
+import {announcementsRoutes} from 'src/screens/announcements/routes';
 import {calendarRoutes} from 'src/screens/calendar/routes';
 import {chatsRoutes} from 'src/screens/chats/routes';
+import {homeRoutes} from 'src/screens/home/routes';
 import {mapRoutes} from 'src/screens/map/routes';
 import {profileRoutes} from 'src/screens/profile/routes';
 import {recognitionRoutes} from 'src/screens/recognition/routes';
@@ -14,6 +16,8 @@ import type {FeatureRoutes, RootParamList, ScreenRoute} from './types';
 
 /** In the order of the tabs. */
 const FEATURES = [
+  homeRoutes,
+  announcementsRoutes,
   chatsRoutes,
   tasksRoutes,
   calendarRoutes,

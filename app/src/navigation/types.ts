@@ -5,9 +5,14 @@ import type {ComponentType, FunctionComponent} from 'react';
 
 export type TabName = 'Home' | 'Chats' | 'Tasks' | 'Calendar' | 'Recognition';
 
+export type TabParams = Record<Exclude<TabName, 'Tasks'>, undefined> & {
+  /** Without a view it stays as it was left. */
+  Tasks: {view: 'mine'} | undefined;
+};
+
 /** Each feature's `routes.tsx` adds its pushed screens here, by declaration merging. */
 export interface ScreenParams {
-  Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
 }
 
 export type RootParamList = {[Name in keyof ScreenParams]: ScreenParams[Name]};

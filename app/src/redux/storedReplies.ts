@@ -27,16 +27,18 @@ const shortenings = (data: unknown) =>
 /** Stored before anything else, however long ago they were read. In rising order. */
 const NEEDED_OFFLINE = [
   'events({})',
-  'taskCounts(undefined)',
   'tasks({"view":"assignedByMe"})',
   'tasks({"view":"mine"})',
+  'employeeOfMonth(undefined)',
+  'taskCounts(undefined)',
+  'pinnedAnnouncements(undefined)',
   'alertSettings(undefined)',
 ];
 
 /** Positions go after 24 hours, and a closed app could not delete them. */
 const NEVER_STORED = 'latestLocations(undefined)';
 
-/** One's own tasks, then the newest replies that fit, each as it last succeeded. */
+/** Home and one's own tasks, then the newest replies that fit, each as it last succeeded. */
 export function repliesToStore(
   queries: Record<string, CachedQuery | undefined>,
 ) {

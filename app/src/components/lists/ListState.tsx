@@ -11,14 +11,22 @@ type Props = {
   error?: string;
   onRetry?: () => void;
   empty: ComponentProps<typeof EmptyState>;
+  compact?: boolean;
 };
 
 /** What stands in for a list that has no rows to show. */
-export function ListState({loading, offline, error, onRetry, empty}: Props) {
+export function ListState({
+  loading,
+  offline,
+  error,
+  onRetry,
+  empty,
+  compact,
+}: Props) {
   const retry = onRetry && {label: 'Try again', onPress: onRetry};
   if (loading) {
     return (
-      <View style={styles.loading}>
+      <View style={[styles.loading, compact && styles.compact]}>
         <Spinner />
       </View>
     );
@@ -26,6 +34,7 @@ export function ListState({loading, offline, error, onRetry, empty}: Props) {
   if (offline) {
     return (
       <EmptyState
+        compact={compact}
         icon="cloud-off-outline"
         title="You are offline"
         message="This will load when you are connected again."
@@ -36,6 +45,7 @@ export function ListState({loading, offline, error, onRetry, empty}: Props) {
   if (error) {
     return (
       <EmptyState
+        compact={compact}
         icon="alert-circle-outline"
         title="This did not load"
         message={error}
@@ -43,7 +53,7 @@ export function ListState({loading, offline, error, onRetry, empty}: Props) {
       />
     );
   }
-  return <EmptyState {...empty} />;
+  return <EmptyState compact={compact} {...empty} />;
 }
 
 const styles = StyleSheet.create({
@@ -53,4 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.xxl * 2,
   },
+  compact: {padding: spacing.lg},
 });

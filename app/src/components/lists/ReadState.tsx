@@ -12,19 +12,20 @@ type Props = {
   /** The list has been read, now or earlier, so having no rows means that it is empty. */
   isKnown: boolean;
   empty: ComponentProps<typeof ListState>['empty'];
+  compact?: boolean;
 };
 
 /** Stands in for the rows of a query that has none to show. */
-export function ReadState({query: {error, refetch}, isKnown, empty}: Props) {
+export function ReadState({query: {error, refetch}, isKnown, ...look}: Props) {
   const offline = useIsOffline();
-  if (isKnown) return <ListState empty={empty} />;
+  if (isKnown) return <ListState {...look} />;
   return (
     <ListState
       loading={!error && !offline}
       offline={offline}
       error={error ? failureOf(error).message : undefined}
       onRetry={() => void refetch()}
-      empty={empty}
+      {...look}
     />
   );
 }

@@ -8,6 +8,8 @@ import {borders, colors, column, radii, sizes, spacing} from 'src/theme';
 
 import type {TabRoute} from '../types';
 
+const LARGEST_LABEL = 1.2;
+
 type Props = BottomTabBarProps & {tabs: TabRoute[]};
 
 export function TabBar({tabs, state, navigation, insets}: Props) {
@@ -55,7 +57,10 @@ function Tab({name, icon, useBadge = () => 0, selected, onPress}: TabProps) {
       <Text
         variant="captionStrong"
         color={selected ? 'accentText' : 'textSecondary'}
-        numberOfLines={1}>
+        numberOfLines={1}
+        centered
+        maxFontSizeMultiplier={LARGEST_LABEL}
+        style={styles.label}>
         {name}
       </Text>
       {count > 0 && (
@@ -74,12 +79,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   tabs: {...column, flexDirection: 'row'},
+  // A long label takes a little room from the others, so that five fit on the narrowest phone.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.tabBar,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  label: {minWidth: sizes.touch},
   badge: {
     position: 'absolute',
     top: 0,

@@ -23,6 +23,7 @@ export function UpcomingEvents() {
       ))}
       {events.length === 0 && (
         <ReadState
+          compact
           query={query}
           isKnown={!!query.data}
           empty={{icon: 'calendar-blank-outline', ...NOTHING_COMING}}

@@ -1,9 +1,11 @@
+import {type RouteProp, useRoute} from '@react-navigation/native';
 import {type TaskFilter, hasRole} from '@staffroom/protocol';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FloatingButton} from 'src/components/buttons/FloatingButton';
 import {SubTabs} from 'src/components/tabs/SubTabs';
 import {useMe} from 'src/hooks/account/useMe';
+import type {TabParams} from 'src/navigation/types';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {tasksApi} from 'src/redux/tasksApi';
 
@@ -47,6 +49,13 @@ export function TasksScreen() {
   function show(next: TaskFilter['view'], status?: TaskFilter['status']) {
     setView(next);
     setNarrowing({status});
+  }
+
+  const {params} = useRoute<RouteProp<TabParams, 'Tasks'>>();
+  const [followed, setFollowed] = useState<typeof params>();
+  if (params !== followed) {
+    setFollowed(params);
+    if (params?.view === 'mine') show('mine');
   }
 
   return (

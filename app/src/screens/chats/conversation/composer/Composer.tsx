@@ -9,12 +9,12 @@ import {
 import {IconButton} from 'src/components/buttons/IconButton';
 import {BareInput} from 'src/components/inputs/BareInput';
 import {Text} from 'src/components/text/Text';
+import {directionOf} from 'src/helpers/textDirection';
 import {useMe} from 'src/hooks/account/useMe';
 import {colors, radii, shadows, sizes, spacing} from 'src/theme';
 
 import {AttachButton} from '../../photos/AttachButton';
 import {type Chat, useChat} from '../ChatContext';
-import {directionOf} from '../message/MessageText';
 import {usePeopleAmong} from '../usePeopleAmong';
 import {ComposerNote} from './ComposerNote';
 import {LengthNote} from './LengthNote';

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'src/components/text/Text';
+import {directionOf} from 'src/helpers/textDirection';
 import {borders, colors, radii, spacing} from 'src/theme';
 
 import {useSenderName} from '../useSenderName';
-import {directionOf} from './MessageText';
 import {useQuoted} from './useQuoted';
 
 type Props = {messageId: string; onAccent?: boolean; lines?: number};

@@ -1,23 +1,16 @@
-import type {User} from '@staffroom/protocol';
 import {find} from 'linkifyjs';
 
-import {findMentions} from '../mentions';
-
+export type Stretch = {start: number; end: number};
 type Part = {text: string; href?: string; isMention?: boolean};
 
 const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-/** The first letter decides, as in Unicode's own rule. */
-export const isRightToLeft = (text: string) =>
-  RIGHT_TO_LEFT.test(/\p{L}/u.exec(text)?.[0] ?? '');
-
-/** Cuts a message into plain text, links and mentions. */
-export function textParts(text: string, mentioned: User[]) {
+/** Cuts a text into plain text, links and mentions. */
+export function textParts(text: string, mentioned: Stretch[]) {
   const links = find(text, {defaultProtocol: 'https'})
     .filter(link => SAFE_LINK.test(link.href))
     .map(({start, end, href}) => ({start, end, mark: {href}}));
-  const mentions = findMentions(text, mentioned).map(({start, end}) => ({
+  const mentions = mentioned.map(({start, end}) => ({
     start,
     end,
     mark: {isMention: true},

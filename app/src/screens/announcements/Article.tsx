@@ -1,0 +1,55 @@
+import type {Announcement} from '@staffroom/protocol';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Photo} from 'src/components/photos/Photo';
+import {LinkedText} from 'src/components/text/LinkedText';
+import {Text} from 'src/components/text/Text';
+import {directionOf} from 'src/helpers/textDirection';
+import {usePhotoViewer} from 'src/hooks/photos/usePhotoViewer';
+import {useNow} from 'src/hooks/ui/useNow';
+import {spacing} from 'src/theme';
+
+import {Byline} from './Byline';
+import {imageOf} from './imageOf';
+import {useCredit} from './useCredit';
+
+type Props = {announcement: Announcement};
+
+export function Article({announcement}: Props) {
+  const now = useNow();
+  const viewer = usePhotoViewer();
+  const {author, published} = useCredit(announcement, now);
+  const {title, body} = announcement;
+  const photo = imageOf(announcement);
+  return (
+    <ScrollView contentContainerStyle={styles.article}>
+      <Text
+        role="heading"
+        variant="title"
+        selectable
+        style={directionOf(title)}>
+        {title}
+      </Text>
+      <Byline announcement={announcement} now={now} />
+      <LinkedText text={body} variant="input" selectable />
+      {photo && (
+        <Photo
+          photo={photo}
+          quality="full"
+          label="Open the image"
+          onPress={() =>
+            viewer.open([{photo, title: author, subtitle: published}])
+          }
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  article: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+});

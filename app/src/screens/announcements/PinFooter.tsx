@@ -1,0 +1,44 @@
+import type {Announcement} from '@staffroom/protocol';
+import {Button} from 'src/components/buttons/Button';
+import {Banner} from 'src/components/feedback/Banner';
+import {ScreenFooter} from 'src/components/layout/ScreenFooter';
+import {Text} from 'src/components/text/Text';
+import {problemLabel} from 'src/helpers/problemLabel';
+import {
+  PINNED_ON_HOME,
+  announcementsApi,
+  storeAnnouncement,
+} from 'src/redux/announcementsApi';
+import {useAppDispatch} from 'src/redux/hooks';
+
+type Props = {announcement: Announcement};
+
+export function PinFooter({announcement: {id, pinned}}: Props) {
+  const dispatch = useAppDispatch();
+  const [pin, {isLoading, error}] =
+    announcementsApi.usePinAnnouncementMutation();
+
+  async function toggle() {
+    const {data} = await pin({id, pinned: !pinned});
+    if (data) dispatch(storeAnnouncement(data));
+  }
+
+  return (
+    <ScreenFooter>
+      {error ? (
+        <Banner inset tone="danger" message={problemLabel(error)} />
+      ) : (
+        <Text variant="caption" color="textSecondary" centered>
+          Home shows the newest {PINNED_ON_HOME} that are pinned.
+        </Text>
+      )}
+      <Button
+        variant="secondary"
+        icon={pinned ? 'pin-off-outline' : 'pin-outline'}
+        label={pinned ? 'Unpin' : 'Pin to Home'}
+        loading={isLoading}
+        onPress={() => void toggle()}
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,59 @@
+import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
+import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
+import {api} from 'src/redux/api';
+import {useAppDispatch} from 'src/redux/hooks';
+import {UpcomingEvents} from 'src/screens/calendar/UpcomingEvents';
+import {EmployeeOfMonthCard} from 'src/screens/recognition/EmployeeOfMonthCard';
+import {spacing} from 'src/theme';
+
+import {DueToday} from './DueToday';
+import {PinnedAnnouncements} from './PinnedAnnouncements';
+import {Section} from './Section';
+
+export function HomeScreen() {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const pullToRefresh = usePullToRefresh(() => {
+    dispatch(
+      api.util.invalidateTags([
+        'myTasks',
+        'announcements',
+        'events',
+        'recognition',
+      ]),
+    );
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  });
+
+  return (
+    <ScrollView
+      refreshControl={<RefreshControl {...pullToRefresh} />}
+      contentContainerStyle={styles.sections}>
+      <DueToday />
+      <Section
+        title="Announcements"
+        subject="announcements"
+        onSeeAll={() => navigation.navigate('Announcements')}>
+        <PinnedAnnouncements />
+      </Section>
+      <Section
+        title="Coming up"
+        subject="events"
+        onSeeAll={() => navigation.navigate('Tabs', {screen: 'Calendar'})}>
+        <UpcomingEvents />
+      </Section>
+      <EmployeeOfMonthCard style={styles.honour} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  honour: {marginTop: spacing.md},
+});
