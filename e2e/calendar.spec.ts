@@ -137,6 +137,25 @@ test('a moved event reminds at its new time, and a cancelled or declined one not
   await expect.poll(reminded).toEqual(['Moved']);
 });
 
+test('of two tabs, one reminds', async ({company, openWindow}) => {
+  const {ana, plan} = await hire(company);
+  await plan('First');
+  await plan('Second', {startAt: iso('12T11:00')});
+  const {page} = await openWindow(ana, NEW_YORK);
+  await openCalendar(page);
+  const other = await page.context().newPage();
+  await other.goto('/app/calendar');
+  for (const tab of [page, other])
+    await expect(card(tab, 'First')).toBeVisible();
+  const [here, there] = [await recordBanners(page), await recordBanners(other)];
+  const reminded = async () => [...(await here()), ...(await there())].sort();
+
+  await skipTo(page, at('12T09:45'));
+  await expect.poll(reminded).toEqual(['First']);
+  await skipTo(page, at('12T10:45'));
+  await expect.poll(reminded).toEqual(['First', 'Second']);
+});
+
 test('an overnight shift shows on both of the phone’s days, also offline', async ({
   company,
   openWindow,
@@ -234,6 +253,8 @@ test('a manager sees others’ shifts only when asking, with every day of a crow
   await expect(day(page, 28)).toHaveAccessibleName(/January$/);
   await day(page, 29).click();
   await expect(card(page, 'Last')).toContainText('Ana Costa');
+  await shift('Added', 28);
+  await expect(day(page, 28)).toHaveAccessibleName(/shift$/);
 });
 
 test('a browser saves an event as a calendar file, with its text kept as text', async ({

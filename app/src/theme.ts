@@ -157,7 +157,7 @@ export const sizes = {
   replyLane: 80,
   menu: 220,
   composer: {min: 40, max: 100},
-  day: 32,
+  day: 28,
   icon: {mark: 9, xs: 14, sm: 18, md: 24, lg: 28, xl: 44},
   avatar: {xs: 24, sm: 34, md: 40, lg: 50, xl: 88},
 } as const;

@@ -56,9 +56,9 @@ export const calendarApi = api.injectEndpoints({
         }),
       providesTags: ['events'],
     }),
+    /** Costly, so it has no tag and follows changes only while in view. */
     shiftDays: build.query<string[], Span>({
       query: span => signal => readShiftDays(span, signal),
-      providesTags: ['events'],
     }),
     event: build.query<CalendarEvent, string>({
       query: id => call(calendarEndpoints.get, {params: {id}}),

@@ -6,7 +6,7 @@ import {EventDetail} from './EventDetail';
 export function EventDetailScreen({route}: ScreenProps<'EventDetail'>) {
   return (
     <WithEvent eventId={route.params.eventId}>
-      {event => <EventDetail event={event} />}
+      {event => <EventDetail key={event.id} event={event} />}
     </WithEvent>
   );
 }

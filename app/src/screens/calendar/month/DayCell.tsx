@@ -53,8 +53,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touch,
     alignItems: 'center',
-    gap: spacing.xxs,
-    paddingBottom: spacing.xxs,
+    gap: borders.thin,
+    paddingBottom: spacing.sm,
     borderRadius: radii.card,
   },
   disc: {

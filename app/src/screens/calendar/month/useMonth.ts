@@ -3,6 +3,7 @@ import type {EventType} from '@staffroom/protocol';
 import {endOfMonth, startOfDay, startOfMonth} from 'date-fns';
 import {useEffect, useMemo} from 'react';
 import {dayKey, daysOf, isOnDay, spanOfDays} from 'src/helpers/eventDays';
+import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {UPCOMING, calendarApi, eventsIn} from 'src/redux/calendarApi';
 
 /** The marks of `day`'s month, and the events of `day`. Others' shifts are read a day at a time. */
@@ -12,9 +13,9 @@ export function useMonth(day: Date, allShifts: boolean, now: number) {
   const all = calendarApi.useEventsInfiniteQuery(
     allShifts ? {...spanOfDays(day), allShifts} : skipToken,
   );
-  const {currentData: shiftDays} = calendarApi.useShiftDaysQuery(
-    allShifts ? month : skipToken,
-  );
+  const shifts = calendarApi.useShiftDaysQuery(allShifts ? month : skipToken);
+  useFollowTopic('events', shifts, allShifts);
+  const shiftDays = shifts.currentData;
 
   const {hasNextPage, isFetching, isError, fetchNextPage} = mine;
   useEffect(() => {
