@@ -58,7 +58,7 @@ test('a manager awards 10 points, the monthly leaderboard puts the colleague at 
   ).rejects.toThrow('You cannot award points to yourself');
 });
 
-test('points are typed in any digits or stepped, and an award that fails is kept and counts once', async ({
+test('points are typed in any digits or stepped, and an award that fails is kept to try again', async ({
   company,
   openWindow,
 }) => {
