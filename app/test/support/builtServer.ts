@@ -8,11 +8,12 @@ import path from 'node:path';
 export const ADMIN_EMAIL = 'admin@example.com';
 
 const MOVABLE_CLOCK = `data:text/javascript,
+  import {isMainThread} from 'node:worker_threads';
   const realNow = Date.now;
   let offset = 0;
   Date.now = () => realNow() + offset;
   process.on('message', ms => process.send(offset += ms));
-  process.channel.unref();`;
+  if (isMainThread) process.channel.unref();`;
 
 /** The real server as a child process, since Jest's phone environment cannot load it. */
 export async function startBuiltServer() {
