@@ -79,10 +79,10 @@ function kill(nextState: 'active' | 'background') {
   require('react-native').AppState.currentState = nextState;
 }
 
-/** As when the system wakes a closed app for a fix: the entry file runs, and nothing is drawn. */
+/** As when the system wakes a closed app for a fix. It spares loading the screens, which is slow. */
 function restartHeadless() {
   kill('background');
-  require('../../index');
+  require('src/redux/startStore').startStore();
 }
 
 const sharing = () => require('src/redux/location').sharing();
@@ -140,7 +140,7 @@ test.each([
     expect(gps.running.size).toBe(1);
     const times = new Set();
     for (let count = 0; count <= 30; count++) {
-      if (count === 0 || count === 14) restartHeadless();
+      if (count === 14) restartHeadless();
       await fix(count * metresPerFix);
       const {status, at, age, metresNorth} = await onServer();
       expect(status).toBe('sharing');
@@ -152,6 +152,14 @@ test.each([
     expect(times.size).toBe(pings);
   },
 );
+
+test('the entry file alone, with nothing drawn, is enough to send a fix', async () => {
+  await startShift();
+  kill('background');
+  require('../../index');
+  await fix(250);
+  expect((await onServer()).metresNorth).toBe(250);
+});
 
 test('a keychain that throws during a ping signs nobody out, and the ping is retried', async () => {
   await startShift();

@@ -14,6 +14,10 @@ import {App} from '../../App';
 import {ADMIN_EMAIL} from '../support/builtServer';
 import {startFieldCompany} from '../support/fieldCompany';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {expoConfig: {extra: {mapPlatforms: []}}},

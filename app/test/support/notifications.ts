@@ -35,7 +35,7 @@ export async function requestPermissionsAsync() {
   return (system.permission = system.answer);
 }
 export const scheduleNotificationAsync = async (request: any) =>
-  (request.trigger.date ? system.scheduled : system.tray).set(
+  (request.trigger?.date ? system.scheduled : system.tray).set(
     request.identifier,
     JSON.parse(JSON.stringify(request)),
   );

@@ -3,7 +3,14 @@ import {configure} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 30_000});
 
-Object.assign(globalThis, {WebSocket: require('ws')});
+// Unlike a phone's socket, Node's throws an error that nobody listens for.
+class PhoneSocket extends require('ws') {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
+Object.assign(globalThis, {WebSocket: PhoneSocket});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
