@@ -14,9 +14,10 @@ export function selectSharerId(state: RootState) {
 }
 
 /** Reads storage each time, because another browser tab may have ended the shift. */
-export function keepShift({getState, dispatch}: AppStore) {
+export function keepShift(store: AppStore) {
   const inTurn = createTurns();
-  const isSharer = (userId: string) => userId === selectSharerId(getState());
+  const isSharer = (userId: string) =>
+    userId === selectSharerId(store.getState());
 
   async function load(userId: string) {
     const stored = parseJson(await AsyncStorage.getItem(KEY)) as
@@ -26,7 +27,7 @@ export function keepShift({getState, dispatch}: AppStore) {
 
   function show(shift: Shift) {
     const own = isSharer(shift.userId) ? shift : null;
-    dispatch(shiftRead(own));
+    store.dispatch(shiftRead(own));
     return own;
   }
 
@@ -43,7 +44,7 @@ export function keepShift({getState, dispatch}: AppStore) {
       }),
     forget: () =>
       inTurn(async () => {
-        dispatch(shiftRead(null));
+        store.dispatch(shiftRead(null));
         await AsyncStorage.removeItem(KEY);
       }),
   };

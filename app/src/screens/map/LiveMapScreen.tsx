@@ -21,7 +21,7 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
   const pull = usePullToRefresh(query.refetch);
   const sheet = useSheet();
   const [isMapShown, setIsMapShown] = useState(hasMap);
-  const liveCount = sightings?.filter(
+  const liveCount = (sightings ?? []).filter(
     ({standing}) => standing === 'live',
   ).length;
 
