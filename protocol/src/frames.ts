@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {callClientFrames, callServerFrames} from './calls';
 import {chatClientFrames, chatServerFrames} from './chat/frames';
 import {notificationFrame} from './notifications';
 import {userSchema} from './users';
@@ -16,6 +17,7 @@ export const SOCKET_CLOSE = {
 export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('ping')}),
   ...chatClientFrames,
+  ...callClientFrames,
 ]);
 export type ClientFrame = z.infer<typeof clientFrameSchema>;
 
@@ -53,6 +55,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('user.update'), user: userSchema}),
   notificationFrame,
   ...chatServerFrames,
+  ...callServerFrames,
 ]);
 export type ServerFrame = z.infer<typeof serverFrameSchema>;
 

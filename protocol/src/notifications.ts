@@ -18,7 +18,13 @@ export type AlertSettings = z.infer<typeof alertSettingsSchema>;
 
 /** The record that a tap opens. */
 export const notificationTargetSchema = z.object({
-  kind: z.enum(['task', 'announcement', 'event', 'recognition']),
+  kind: z.enum([
+    'task',
+    'announcement',
+    'event',
+    'recognition',
+    'conversation',
+  ]),
   id: z.string(),
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
@@ -27,7 +33,7 @@ export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 export const notificationFrame = z.object({
   type: z.literal('notification'),
   id: z.string(),
-  category: alertCategorySchema.exclude(['chat']),
+  category: alertCategorySchema.exclude(['chat']).or(z.literal('calls')),
   title: z.string(),
   body: z.string(),
   target: notificationTargetSchema,

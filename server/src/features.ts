@@ -2,11 +2,13 @@ import {accounts} from './accounts';
 import {createSessions} from './accounts/sessions';
 import {announcements} from './announcements';
 import {calendar} from './calendar';
+import {calls} from './calls';
 import {chat} from './chat';
 import {locations} from './locations';
 import {media} from './media';
 import {notifications} from './notifications';
 import type {Feature, Platform} from './platform/feature';
+import {push} from './push';
 import {recognition} from './recognition';
 import {tasks} from './tasks';
 
@@ -27,6 +29,8 @@ export function createFeatures(
     calendar(platform),
     recognition(platform),
     locations(platform),
+    calls(platform),
+    push(platform),
   );
   return {features, authenticate: sessions.authenticate};
 }

@@ -49,6 +49,13 @@ const LEAST_ROLE = {
     'GET /employee-of-month',
     'POST /locations',
     'PUT /locations/status',
+    'POST /calls',
+    'GET /calls',
+    'GET /calls/{id}',
+    'POST /calls/{id}/answer',
+    'POST /calls/{id}/hang-up',
+    'PUT /me/device',
+    'GET /services',
     // Last, because it ends the session.
     'POST /auth/sign-out',
   ],

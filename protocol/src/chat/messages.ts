@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {callLineSchema} from '../calls';
 import {photoSizeSchema} from '../media';
 import {reactionsSchema} from './reactions';
 
@@ -18,6 +19,7 @@ export const chatLineSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('added'), userIds: z.array(z.string())}),
   z.object({kind: z.literal('removed'), userId: z.string()}),
   z.object({kind: z.literal('left')}),
+  callLineSchema,
   z.object({
     kind: z.literal('admin'),
     userId: z.string(),

@@ -28,7 +28,7 @@ declare module '../platform/database/tables' {
 
 const BODY_CHARACTERS = 240;
 
-function shorten(text: string) {
+export function shorten(text: string) {
   const characters = [...text];
   return characters.length > BODY_CHARACTERS
     ? `${characters.slice(0, BODY_CHARACTERS - 1).join('')}…`

@@ -15,13 +15,21 @@ const timeZone = z.string().transform((zone, context) => {
   }
 });
 
-const proxyAddresses = z
-  .string()
-  .transform(list => list.split(/[\s,;]+/).filter(Boolean))
-  .refine(
-    list => list.every(address => isIP(address.split('/')[0] ?? '') !== 0),
-    "must be the proxy's IP address or range, such as 127.0.0.1",
-  );
+const listOf = (isValid: (item: string) => boolean, advice: string) =>
+  z
+    .string()
+    .transform(list => list.split(/[\s,;]+/).filter(Boolean))
+    .refine(list => list.every(isValid), advice);
+
+const proxyAddresses = listOf(
+  address => isIP(address.split('/')[0] ?? '') !== 0,
+  "must be the proxy's IP address or range, such as 127.0.0.1",
+);
+
+const webAddress = z.url({
+  protocol: /^https?$/,
+  error: 'must start with https:// or http://',
+});
 
 const isLoopback = (host: string) =>
   ['localhost', '::1'].includes(host.toLowerCase()) ||
@@ -31,10 +39,7 @@ const settingsSchema = z
   .object({
     HOST: z.string().default('127.0.0.1'),
     PORT: count.min(0).max(65535).default(3000),
-    PUBLIC_URL: z
-      .url({protocol: /^https?$/, error: 'must start with https:// or http://'})
-      .transform(url => new URL(url).origin)
-      .optional(),
+    PUBLIC_URL: webAddress.transform(url => new URL(url).origin).optional(),
     DATA_DIR: z
       .string()
       .default('data')
@@ -52,6 +57,19 @@ const settingsSchema = z
     TIME_ZONE: timeZone.prefault(
       new Intl.DateTimeFormat().resolvedOptions().timeZone,
     ),
+    TURN_URL: listOf(
+      url => /^turns?:[^/\s]+$/.test(url),
+      'must be like turn:turn.example.com:3478',
+    ).optional(),
+    TURN_SECRET: z
+      .string()
+      .min(16, 'must have at least 16 characters')
+      .optional(),
+    PUSH_RELAY_URL: webAddress.optional(),
+    PUSH_TOPIC: z.string().default('app.staffroom'),
+    PUSH_PREVIEWS: z
+      .stringbool({error: 'must be true or false'})
+      .default(false),
     MESSAGES_PER_MINUTE: count.positive().default(600),
     REQUESTS_PER_MINUTE: count.positive().default(3000),
     LOG_LEVEL: z
@@ -59,6 +77,10 @@ const settingsSchema = z
       .toLowerCase()
       .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
       .default('info'),
+  })
+  .refine(settings => !settings.TURN_URL || settings.TURN_SECRET, {
+    path: ['TURN_SECRET'],
+    error: "is needed with TURN_URL: coturn's static-auth-secret",
   })
   .refine(
     settings =>

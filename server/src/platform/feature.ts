@@ -65,6 +65,8 @@ export interface Feature {
   frames?: FrameHandlers;
   changes?: ChangeSource[];
   jobs?: Job[];
+  /** Runs before the first request. */
+  whenStarting?: (change: Change) => Promise<void>;
   /** A photo is as private as what it is attached to: by kind of record, who may see one. */
   photoViewers?: Record<
     string,

@@ -49,12 +49,10 @@ export async function awardPoints(
       })),
     )
     .onConflict(conflict =>
-      conflict
-        .columns(['period', 'userId'])
-        .doUpdateSet(eb => ({
-          points: eb('scores.points', '+', points),
-          lastAwardId: row.id,
-        })),
+      conflict.columns(['period', 'userId']).doUpdateSet(eb => ({
+        points: eb('scores.points', '+', points),
+        lastAwardId: row.id,
+      })),
     )
     .execute();
 

@@ -1,12 +1,14 @@
 import {accounts} from './accounts';
 import {announcements} from './announcements';
 import {calendar} from './calendar';
+import {calls} from './calls';
 import {chat} from './chat';
 import {locations} from './locations';
 import {media} from './media';
 import type {Migration} from './migration';
 import {notifications} from './notifications';
 import {platform} from './platform';
+import {push} from './push';
 import {recognition} from './recognition';
 import {tasks} from './tasks';
 
@@ -22,4 +24,6 @@ export const migrations: Record<string, Migration> = {
   '008-calendar': calendar,
   '009-recognition': recognition,
   '010-locations': locations,
+  '011-calls': calls,
+  '012-push': push,
 };

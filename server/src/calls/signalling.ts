@@ -1,0 +1,77 @@
+import {WebSocket} from 'ws';
+
+import {SECOND} from '../platform/clock';
+import type {FrameHandlers, Platform} from '../platform/feature';
+import type {Client} from '../platform/live/client';
+import {Refusal} from '../platform/refusal';
+import {getSeat} from './calls';
+
+const GONE_AFTER_MS = 20 * SECOND;
+const HOLD_EVERY_MS = 4 * SECOND;
+
+/** Passes signals between the sockets in a call, and keeps the seats of this node's sockets held. */
+export function createSignalling({store, clock}: Platform) {
+  let heldAt = 0;
+  const callOf = new Map<Client, {callId: string; peerId: string}>();
+
+  const holdSeats = (clients: Client[]) =>
+    store.write(async ({db, now}) => {
+      for (const client of clients) {
+        const attached = callOf.get(client);
+        if (!attached) continue;
+        const held = await db
+          .updateTable('callSeats')
+          .set({expiresAt: now + GONE_AFTER_MS})
+          .where(eb =>
+            eb.and({...attached, userId: client.userId, state: 'joined'}),
+          )
+          .returning('userId')
+          .executeTakeFirst();
+        if (!held && callOf.get(client) === attached) callOf.delete(client);
+      }
+    });
+
+  const frames: FrameHandlers = {
+    async 'call.attach'({callId, peerId}, client) {
+      callOf.set(client, {callId, peerId});
+      await holdSeats([client]);
+      client.send({
+        type: 'call.update',
+        call: (await getSeat(store.db, callId, client.userId)).call,
+      });
+    },
+    async 'call.signal'({callId, toUserId, signal}, client) {
+      // As a change, it waits its turn, so an offer is never overtaken by its candidates.
+      await store.write(async change => {
+        const {call, seat} = await getSeat(change.db, callId, client.userId);
+        const receiver = call.members.find(
+          member => member.userId === toUserId,
+        );
+        if (seat.state !== 'joined' || receiver?.state !== 'joined') {
+          throw new Refusal(
+            'refused',
+            'Signals go only between people who are in the call',
+          );
+        }
+        change.send([toUserId], {
+          type: 'call.signal',
+          callId,
+          fromUserId: client.userId,
+          toPeerId: receiver.peerId,
+          signal,
+        });
+      });
+    },
+  };
+
+  async function holdAttachedSeats() {
+    for (const client of callOf.keys()) {
+      if (client.socket.readyState !== WebSocket.OPEN) callOf.delete(client);
+    }
+    if (callOf.size === 0 || clock.now() - heldAt < HOLD_EVERY_MS) return;
+    heldAt = clock.now();
+    await holdSeats([...callOf.keys()]);
+  }
+
+  return {frames, holdAttachedSeats};
+}

@@ -1,0 +1,119 @@
+import {z} from 'zod';
+
+import {MINUTE, SECOND} from '../platform/clock';
+import type {Change} from '../platform/database/store';
+import type {Platform} from '../platform/feature';
+import type {PushRow} from './tables';
+
+const PUSHES_PER_REQUEST = 100;
+const TIMEOUT_MS = 10 * SECOND;
+const APPLE = 1;
+const DEAD_TOKEN =
+  /Unregistered|BadDeviceToken|NotRegistered|ExpiredToken|entity was not found/i;
+
+const relayReply = z.object({
+  logs: z
+    .array(z.object({token: z.string(), error: z.string().optional()}))
+    .nullish(),
+});
+
+const retryDelayMs = (tries: number) =>
+  Math.min(2 ** tries * SECOND, 10 * MINUTE);
+const idsOf = (pushes: PushRow[]) => ['', ...pushes.map(push => push.id)];
+
+/** Puts off their next try, so that no other node sends them meanwhile and a crash only delays them. */
+async function claim({db, now}: Change) {
+  await db
+    .deleteFrom('pushes')
+    .where('tryAt', '<=', now)
+    .where('expiresAt', '<=', now)
+    .execute();
+  // A ring expires soonest, so it goes first.
+  const pushes = await db
+    .selectFrom('pushes')
+    .selectAll()
+    .where('tryAt', '<=', now)
+    .orderBy('expiresAt')
+    .limit(PUSHES_PER_REQUEST)
+    .execute();
+  await db
+    .updateTable('pushes')
+    .set({tryAt: now + 2 * TIMEOUT_MS})
+    .where('id', 'in', idsOf(pushes))
+    .execute();
+  return pushes;
+}
+
+/** The relay's error for each token that failed. */
+async function post(relayUrl: string, pushes: PushRow[]) {
+  const notifications = pushes.map(({token, content}) => ({
+    tokens: [token],
+    platform: APPLE,
+    ...(JSON.parse(content) as object),
+  }));
+  const response = await fetch(
+    `${relayUrl.replace(/(\/api\/push)?\/*$/, '')}/api/push`,
+    {
+      method: 'POST',
+      headers: {'content-type': 'application/json'},
+      body: JSON.stringify({notifications}),
+      redirect: 'error',
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    },
+  );
+  if (!response.ok) throw new Error(`The relay answered ${response.status}`);
+  const {logs} = relayReply.parse(await response.json());
+  return new Map(
+    logs?.flatMap(({token, error}) => (error ? [[token, error]] : [])),
+  );
+}
+
+async function recordOutcome(
+  {db, now}: Change,
+  pushes: PushRow[],
+  errors: Map<string, string>,
+) {
+  await db
+    .deleteFrom('pushes')
+    .where('id', 'in', idsOf(pushes.filter(push => !errors.has(push.token))))
+    .execute();
+  for (const {id, token, tries} of pushes.filter(push =>
+    errors.has(push.token),
+  )) {
+    await (DEAD_TOKEN.test(errors.get(token) ?? '')
+      ? db.deleteFrom('pushTokens').where('token', '=', token).execute()
+      : db
+          .updateTable('pushes')
+          .set({tries: tries + 1, tryAt: now + retryDelayMs(tries)})
+          .where('id', '=', id)
+          .execute());
+  }
+}
+
+export async function sendDuePushes(
+  {store, clock, log}: Platform,
+  relayUrl: string,
+) {
+  const isAnyDue = () =>
+    store.db
+      .selectFrom('pushes')
+      .select('id')
+      .where('tryAt', '<=', clock.now())
+      .limit(1)
+      .executeTakeFirst();
+  while (await isAnyDue()) {
+    const pushes = await store.write(claim);
+    if (pushes.length === 0) return;
+    const errors = await post(relayUrl, pushes).catch(
+      (error: unknown) =>
+        new Map(pushes.map(push => [push.token, String(error)])),
+    );
+    await store.write(change => recordOutcome(change, pushes, errors));
+    if (errors.size === 0) continue;
+    log.warn(
+      {reasons: [...new Set(errors.values())]},
+      'Some pushes did not get through the relay',
+    );
+    if (pushes.every(push => errors.has(push.token))) return;
+  }
+}

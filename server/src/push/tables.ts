@@ -1,0 +1,25 @@
+export interface PushRow {
+  id: string;
+  /** It goes with its token, so nothing follows a phone to its next user. */
+  token: string;
+  /** JSON: the relay's notification, less its token. */
+  content: string;
+  tries: number;
+  tryAt: number;
+  expiresAt: number;
+}
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    pushTokens: {
+      token: string;
+      kind: 'push' | 'voip';
+      platform: string;
+      userId: string;
+      sessionId: string;
+    };
+    pushes: PushRow;
+    /** How far messages and notifications have been turned into pushes. */
+    pushProgress: {source: string; lastId: number};
+  }
+}

@@ -1,0 +1,140 @@
+import {
+  alertEndpoints,
+  announcementEndpoints,
+  authEndpoints,
+  callEndpoints,
+  chatEndpoints,
+  deviceEndpoints,
+} from '@staffroom/protocol';
+import {expect, onTestFinished, test} from 'vitest';
+
+import {MINUTE} from '../src/platform/clock';
+import {startCompany} from './support/company';
+import {startRelay} from './support/relay';
+
+const register = (person, name, platform = 'ios') =>
+  person.call(deviceEndpoints.register, {
+    body: {platform, pushToken: name, voipToken: `${name}-voip`},
+  });
+
+async function startPushing(settings = {}) {
+  const relay = await startRelay();
+  onTestFinished(() => void relay.close());
+  const company = await startCompany({PUSH_RELAY_URL: relay.url, ...settings});
+  const [ana, ben, cy] = await company.hireAll('Ana', 'Ben', 'Cy');
+  await Promise.all([
+    register(ana, 'ana'),
+    register(ben, 'ben'),
+    register(cy, 'cy', 'android'),
+  ]);
+  const id = await ana.chatWith(ben, cy);
+  return {
+    company,
+    relay,
+    ana,
+    ben,
+    cy,
+    id,
+    say: async (text, more?) => (await ana.connect()).say(id, text, more),
+    /** What has reached the relay since the last look. */
+    async sent(afterMs = 0) {
+      company.clock.advance(afterMs);
+      await company.runJobs();
+      return relay.pushes.splice(0);
+    },
+  };
+}
+
+test("a message reaches the other members' iPhones once, without its text", async () => {
+  const {ben, id, say, sent} = await startPushing();
+  await say('Door code 4417', {clientId: 'same'});
+  await say('Door code 4417', {clientId: 'same'});
+  const pushes = await sent();
+
+  expect(pushes).toMatchObject([
+    {
+      tokens: ['ben'],
+      platform: 1,
+      message: 'New message',
+      data: {body: {userId: ben.id, target: {kind: 'conversation', id}}},
+    },
+  ]);
+  expect(JSON.stringify(pushes)).not.toMatch(/Door|Ana/);
+  expect(await sent(10 * MINUTE)).toEqual([]);
+});
+
+test('previews, mutes, mentions and toggles are honoured', async () => {
+  const {company, ben, id, say, sent} = await startPushing({
+    PUSH_PREVIEWS: 'true',
+  });
+  await ben.call(chatEndpoints.mute, {params: {id}, body: {muted: true}});
+  await say('Quiet');
+  await say('@Ben look', {mentionIds: [ben.id]});
+  expect(await sent()).toMatchObject([
+    {title: 'Ana in Team', message: '@Ben look'},
+  ]);
+
+  await ben.call(alertEndpoints.changeSettings, {body: {announcements: false}});
+  await company.admin.call(announcementEndpoints.publish, {
+    body: {title: 'Closed', body: 'Monday'},
+  });
+  expect(await sent()).toMatchObject([{tokens: ['ana'], title: 'Closed'}]);
+});
+
+test('a push outlasts an outage and a restart, and a dead token is dropped', async () => {
+  const {company, relay, say, sent} = await startPushing();
+  relay.isDown = true;
+  await say('One');
+  await sent();
+  await company.restart();
+  await sent(MINUTE);
+  relay.isDown = false;
+  expect(await sent(MINUTE)).toHaveLength(1);
+
+  relay.errorFor.ben = 'Unregistered';
+  await say('Two');
+  await sent();
+  relay.errorFor = {};
+  await say('Three');
+  expect(await sent(MINUTE)).toEqual([]);
+});
+
+test('a call is a VoIP push that is not sent once the ringing is over', async () => {
+  const {relay, ana, id, sent} = await startPushing();
+  const ring = () =>
+    ana.call(callEndpoints.start, {body: {conversationId: id, kind: 'voice'}});
+  const call = await ring();
+  expect(await sent()).toMatchObject([
+    {
+      tokens: ['ben-voip'],
+      push_type: 'voip',
+      topic: 'app.staffroom.voip',
+      data: {body: {callId: call.id, callerName: 'Ana'}},
+    },
+  ]);
+
+  relay.isDown = true;
+  await ring();
+  await sent(MINUTE);
+  relay.isDown = false;
+  expect((await sent(MINUTE)).map(push => push.message)).toEqual([
+    'Missed call',
+    'Missed call',
+  ]);
+});
+
+test('nothing follows a phone to its next user, or outlives a sign-out', async () => {
+  const {company, relay, ben, say, sent} = await startPushing();
+  relay.isDown = true;
+  await say('Queued for Ben');
+  await sent();
+  await register(await company.hire('Dee'), 'ben');
+  relay.isDown = false;
+  await say('Later');
+  expect(await sent(MINUTE)).toEqual([]);
+
+  await register(ben, 'new-phone');
+  await ben.call(authEndpoints.signOut);
+  await say('After sign-out');
+  expect(await sent()).toEqual([]);
+});
