@@ -37,7 +37,12 @@ export function buildServer() {
   return buildIfStale({
     name: 'the server',
     output: OUTPUT,
-    inputs: ['server/src', 'server/package.json', 'server/tsconfig.json'],
+    inputs: [
+      'server/src',
+      'package.json',
+      'server/package.json',
+      'server/tsconfig.json',
+    ],
     make: bundle,
   });
 }

@@ -1,51 +1,37 @@
-import closeWithGrace from 'close-with-grace';
-
-import {SECOND} from './platform/clock';
+#!/usr/bin/env node
+import {version} from '../../package.json';
+import {HELP} from './commands/help';
 import {StartError, readConfig} from './platform/config';
-import {startServer} from './server';
 
-// Under npm one Ctrl-C arrives twice, from the terminal and from npm, and
-// close-with-grace would take the second as an order to exit at once.
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+/** Returns what to print. Each command loads only what it needs. */
+async function run(args: string[]) {
+  const [command = 'serve', folder] = args;
+  if (args.some(word => ['--help', '-h'].includes(word)) || command === 'help')
+    return HELP;
+  if (['--version', '-v'].includes(command)) return version;
 
-async function serve() {
-  const config = readConfig(process.env);
-  const server = await startServer(config);
-  const notes = [
-    server.setUpLink &&
-      `To become the first super admin, open this one-time link:\n  ${server.setUpLink}`,
-    !config.SMTP_URL &&
-      'SMTP_URL is not set, so sign-in codes are printed here.',
-  ];
-  return {...server, notes: notes.filter(note => typeof note === 'string')};
-}
-
-async function start(command: string | undefined) {
-  if (command === undefined) return serve();
-  if (command === 'demo')
-    return (await import('./demo')).startDemo(process.env);
-  throw new StartError(
-    `Unknown command "${command}". Give none to serve, or "demo"`,
-  );
+  if (command === 'backup') {
+    if (!folder || args.length > 2)
+      throw new StartError('Name one folder, as in: staffroom backup ./copy');
+    return (await import('./commands/backup')).backUp(
+      readConfig(process.env),
+      folder,
+    );
+  }
+  if (args.length > 1 || !['serve', 'demo'].includes(command)) {
+    throw new StartError(
+      `"${args.join(' ')}" is not a command. See: staffroom --help`,
+    );
+  }
+  const {serve, runUntilStopped} = await import('./commands/serve');
+  if (command === 'serve') return serve(readConfig(process.env));
+  return runUntilStopped(await (await import('./demo')).startDemo(process.env));
 }
 
 try {
-  const {url, notes, close} = await start(process.argv[2]);
-  const shutdown = closeWithGrace(
-    {delay: 10 * SECOND, skip: [...STOP_SIGNALS]},
-    async ({err}) => {
-      if (err) console.error(err);
-      await close();
-    },
-  );
-  const stop = new AbortController();
-  stop.signal.addEventListener('abort', () => shutdown.close());
-  for (const signal of STOP_SIGNALS) process.on(signal, () => stop.abort());
-  console.log(
-    ['', ...notes, `Staffroom is running at ${url}/app/`, ''].join('\n'),
-  );
+  console.log(await run(process.argv.slice(2)));
 } catch (error) {
   if (!(error instanceof StartError)) throw error;
-  console.error(`Staffroom cannot start.\n${error.message}`);
+  console.error(`Staffroom cannot go on.\n${error.message}`);
   process.exitCode = 1;
 }

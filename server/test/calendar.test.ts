@@ -136,3 +136,11 @@ test('bad input is refused by its field', async () => {
     );
   }
 });
+
+test('a long event is listed on its last day too', async () => {
+  const {ana, plan, titles} = await startCalendar();
+  await plan({title: 'Refit', startAt: at(11, 8), endAt: at(60, 17)});
+  expect(await titles(ana, {from: at(60, 0), to: at(61, 0)})).toEqual([
+    'Refit',
+  ]);
+});

@@ -78,7 +78,10 @@ export async function saveUser(
   await change.db
     .insertInto('users')
     .values(row)
-    .onConflict(conflict => conflict.column('id').doUpdateSet(row))
+    // Setting the id, even to itself, makes SQLite search every table that refers to it.
+    .onConflict(conflict =>
+      conflict.column('id').doUpdateSet({...row, id: undefined}),
+    )
     .execute();
   const user = toUser(row);
   change.send('everyone', {type: 'user.update', user});

@@ -43,7 +43,8 @@ export async function tellViewers(
     ? await change.db
         .selectFrom('users')
         .select('id')
-        .where('role', '<>', 'employee')
+        .where('active', '=', 1)
+        .where('role', 'in', ['manager', 'superAdmin'])
         .execute()
     : [];
   const viewerIds = new Set([

@@ -8,12 +8,14 @@ import {
 
 import {getActiveUsers} from '../accounts/users';
 import {notify} from '../notifications/notify';
+import {DAY} from '../platform/clock';
 import type {Change} from '../platform/database/store';
 import {flag} from '../platform/database/tables';
 import {newId} from '../platform/newId';
 import {Refusal, invalidField} from '../platform/refusal';
 import {type Viewer, audiencesOf, tellViewers} from './audiences';
 import {describeEvent, getEvent} from './readEvents';
+import {LENGTH_CLASSES} from './tables';
 
 type Plan = EventInput & Pick<CalendarEvent, 'id' | 'createdBy' | 'cancelled'>;
 
@@ -52,10 +54,18 @@ async function savePlan(change: Change, plan: Plan, before?: Plan) {
 
   await db.deleteFrom('eventListings').where('eventId', '=', id).execute();
   if (!plan.cancelled) {
+    const mostDays = Math.min(
+      ...LENGTH_CLASSES.filter(days => span.endAt - span.startAt <= days * DAY),
+    );
     await db
       .insertInto('eventListings')
       .values(
-        audiencesOf(plan).map(audience => ({eventId: id, audience, ...span})),
+        audiencesOf(plan).map(audience => ({
+          eventId: id,
+          audience,
+          mostDays,
+          ...span,
+        })),
       )
       .execute();
   }

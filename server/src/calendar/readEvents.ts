@@ -1,6 +1,5 @@
 import {
   type CalendarEvent,
-  LIMITS,
   type ParsedInputOf,
   type RsvpAnswer,
   type calendarEndpoints,
@@ -17,6 +16,7 @@ import {
 import type {Db} from '../platform/database/tables';
 import {notFound} from '../platform/refusal';
 import {type Viewer, audiencesWith, canSee} from './audiences';
+import {LENGTH_CLASSES} from './tables';
 
 const countOf = (answer: RsvpAnswer) => sql<number>`(
   select count(*) from "rsvps" join "users" on "users"."id" = "userId"
@@ -73,31 +73,34 @@ export async function listEvents(
 ) {
   const {cursor, limit} = query;
   const from = query.from ? Date.parse(query.from) : now;
-  const [afterStart, afterId] = cursor
+  const [lastStart, lastId] = cursor
     ? decodeSortKey(cursor, sortKey)
-    : [from - LIMITS.eventDays * DAY, ''];
-  const heads = audiencesWith(viewer, query).map(
-    audience =>
-      sql`select * from ${db
-        .selectFrom('eventListings')
-        .select(['startAt', 'eventId'])
-        .where('audience', '=', audience)
-        .where(eb =>
-          eb(
-            eb.refTuple('startAt', 'eventId'),
-            '>',
-            eb.tuple(afterStart, afterId),
-          ),
-        )
-        .where(
-          'startAt',
-          '<',
-          query.to ? Date.parse(query.to) : Number.MAX_SAFE_INTEGER,
-        )
-        .where('endAt', '>', from)
-        .orderBy('startAt')
-        .orderBy('eventId')
-        .limit(limit + 1)} as "head"`,
+    : [-Infinity, ''];
+  const heads = audiencesWith(viewer, query).flatMap(audience =>
+    LENGTH_CLASSES.map(
+      mostDays =>
+        sql`select * from ${db
+          .selectFrom('eventListings')
+          .select(['startAt', 'eventId'])
+          .where('audience', '=', audience)
+          .where('mostDays', '=', mostDays)
+          .where(eb =>
+            eb(
+              eb.refTuple('startAt', 'eventId'),
+              '>',
+              eb.tuple(Math.max(lastStart, from - mostDays * DAY), lastId),
+            ),
+          )
+          .where(
+            'startAt',
+            '<',
+            query.to ? Date.parse(query.to) : Number.MAX_SAFE_INTEGER,
+          )
+          .where('endAt', '>', from)
+          .orderBy('startAt')
+          .orderBy('eventId')
+          .limit(limit + 1)} as "head"`,
+    ),
   );
   const {rows} = await sql<{startAt: number; eventId: string}>`
     ${sql.join(heads, sql` union `)} order by "startAt", "eventId" limit ${limit + 1}`.execute(

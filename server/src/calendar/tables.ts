@@ -1,6 +1,14 @@
-import type {CalendarEvent, EventType, RsvpAnswer} from '@staffroom/protocol';
+import {
+  type CalendarEvent,
+  type EventType,
+  LIMITS,
+  type RsvpAnswer,
+} from '@staffroom/protocol';
 
 import type {Flag} from '../platform/database/tables';
+
+/** A list looks back this many days for events still running. Shifts are many, but short. */
+export const LENGTH_CLASSES = [1, LIMITS.eventDays] as const;
 
 export interface EventRow {
   id: string;
@@ -23,6 +31,8 @@ declare module '../platform/database/tables' {
     eventListings: {
       eventId: string;
       audience: string;
+      /** One of `LENGTH_CLASSES`. */
+      mostDays: number;
       startAt: number;
       endAt: number;
     };

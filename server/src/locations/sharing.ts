@@ -23,6 +23,7 @@ export async function tellMap(change: Change) {
   const superAdmins = await change.db
     .selectFrom('users')
     .select('id')
+    .where('active', '=', 1)
     .where('role', '=', 'superAdmin')
     .execute();
   change.send(

@@ -1,13 +1,17 @@
-import {mkdir, open, rm, writeFile} from 'node:fs/promises';
+import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 
 import type {Config} from '../platform/config';
+import {flushToDisk} from '../platform/flushToDisk';
 
-const SIZES = ['full', 'thumbnail'] as const;
+export const SIZES = ['full', 'thumbnail'] as const;
 type Size = (typeof SIZES)[number];
 
-export const photoPath = ({DATA_DIR}: Config, key: string, size: Size) =>
-  join(DATA_DIR, 'photos', `${key}.${size}.jpg`);
+export const photoPath = (
+  {DATA_DIR}: Pick<Config, 'DATA_DIR'>,
+  key: string,
+  size: Size,
+) => join(DATA_DIR, 'photos', `${key}.${size}.jpg`);
 
 /** Resolves once the files and their names are on disk. */
 export async function writePhotoFiles(
@@ -17,13 +21,18 @@ export async function writePhotoFiles(
 ) {
   const folderPath = dirname(photoPath(config, key, 'full'));
   await mkdir(folderPath, {recursive: true});
-  for (const size of SIZES)
-    await writeFile(photoPath(config, key, size), files[size], {flush: true});
-  const folder = await open(folderPath);
-  await folder.sync().finally(() => folder.close());
+  for (const size of SIZES) {
+    // A file gets its name only when it is whole, so a backup never copies half of one.
+    const path = photoPath(config, key, size);
+    await writeFile(`${path}.part`, files[size], {flush: true});
+    await rename(`${path}.part`, path);
+  }
+  await flushToDisk(folderPath);
 }
 
 export async function removePhotoFiles(config: Config, key: string) {
-  for (const size of SIZES)
-    await rm(photoPath(config, key, size), {force: true});
+  for (const path of SIZES.map(size => photoPath(config, key, size))) {
+    await rm(path, {force: true});
+    await rm(`${path}.part`, {force: true});
+  }
 }

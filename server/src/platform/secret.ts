@@ -8,9 +8,11 @@ import {
 } from 'node:fs';
 import {join} from 'node:path';
 
+export const secretPath = (dataDir: string) => join(dataDir, 'secret');
+
 /** The key that signs tokens. It lives beside the database, so a leaked dump signs nobody in. */
 export function loadSecret(dataDir: string) {
-  const path = join(dataDir, 'secret');
+  const path = secretPath(dataDir);
   if (!existsSync(path)) {
     // Linking fails if the name is taken, so nodes that start together agree on one whole file.
     const draft = `${path}.${randomBytes(6).toString('hex')}`;

@@ -112,7 +112,9 @@ export async function pushNotification(
   const notice = JSON.parse(content) as Notice;
   const to = await wanting(change.db, notice.category)
     .where('pushTokens.userId', '<>', actorId ?? '')
-    .$if(audience !== 'everyone', query => query.where('pushTokens.userId', '=', audience))
+    .$if(audience !== 'everyone', query =>
+      query.where('pushTokens.userId', '=', audience),
+    )
     .execute();
   await queueAlert(change, config, to, {id, at, ...notice});
 }

@@ -7,8 +7,10 @@ import type {DeliveryListener, Engine} from './engine';
 import {createSqliteReader} from './sqliteReader';
 import type {Tables} from './tables';
 
+export const sqlitePath = (dataDir: string) => join(dataDir, 'staffroom.db');
+
 export function openSqlite(dataDir: string): Engine {
-  const path = join(dataDir, 'staffroom.db');
+  const path = sqlitePath(dataDir);
   const file = new Database(path);
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');

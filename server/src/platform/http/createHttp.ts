@@ -9,8 +9,8 @@ import type {z} from 'zod';
 
 import {MINUTE} from '../clock';
 import type {Config} from '../config';
-import {invalidInput, notFound} from '../refusal';
-import {sendError} from './errors';
+import {Refusal, invalidInput, notFound} from '../refusal';
+import {refuseConnection, sendError} from './errors';
 
 // A query can hold a token or what someone searched for.
 const pathOf = (request: FastifyRequest) => request.url.split('?')[0];
@@ -33,6 +33,14 @@ export async function createHttp(config: Config, output: Writable) {
     connectionTimeout: 2 * MINUTE,
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: (_, socket) =>
+      refuseConnection(
+        socket,
+        new Refusal(
+          'invalid',
+          'The request is not valid HTTP, or its headers are too large',
+        ),
+      ),
   });
 
   http.setValidatorCompiler<z.ZodType>(({schema}) => input => {

@@ -1,5 +1,7 @@
 import {ERROR_STATUS} from '@staffroom/protocol';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {STATUS_CODES} from 'node:http';
+import type {Duplex} from 'node:stream';
 
 import {Refusal, notFound, serverFault} from '../refusal';
 
@@ -27,4 +29,11 @@ export function sendError(
   if (body.retryAfterMs)
     reply.header('retry-after', Math.ceil(body.retryAfterMs / 1000));
   reply.code(ERROR_STATUS[body.code]).type('application/json').send(body);
+}
+
+/** The same, for a connection that never became a request of Fastify's. */
+export function refuseConnection(stream: Duplex, {body}: Refusal) {
+  const status = ERROR_STATUS[body.code];
+  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ''}\r\nConnection: close\r\nContent-Type: application/json`;
+  stream.end(`${head}\r\n\r\n${JSON.stringify(body)}`, () => stream.destroy());
 }

@@ -1,15 +1,11 @@
-import {
-  ERROR_STATUS,
-  LIMITS,
-  SOCKET_CLOSE,
-  SOCKET_PATH,
-} from '@staffroom/protocol';
-import {type IncomingMessage, STATUS_CODES, type Server} from 'node:http';
+import {LIMITS, SOCKET_CLOSE, SOCKET_PATH} from '@staffroom/protocol';
+import type {IncomingMessage, Server} from 'node:http';
 import type {Duplex} from 'node:stream';
 import {WebSocket, WebSocketServer} from 'ws';
 
 import {SECOND} from '../clock';
 import type {Authenticate, Caller, FrameHandlers, Platform} from '../feature';
+import {refuseConnection} from '../http/errors';
 import {createRateLimit} from '../rateLimit';
 import {Refusal, notFound, serverFault} from '../refusal';
 import {Client} from './client';
@@ -21,12 +17,6 @@ const CLOSE_GRACE_MS = SECOND;
 
 // A failed socket also closes, which is all that we need to hear.
 const ignore = () => {};
-
-function refuseUpgrade(stream: Duplex, {body}: Refusal) {
-  const status = ERROR_STATUS[body.code];
-  const head = `HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ''}\r\nConnection: close\r\nContent-Type: application/json`;
-  stream.end(`${head}\r\n\r\n${JSON.stringify(body)}`, () => stream.destroy());
-}
 
 /** Serves `/ws` beside Fastify, whose request objects would otherwise live as long as each socket. */
 export function serveSockets(
@@ -110,7 +100,10 @@ export function serveSockets(
     } catch (error) {
       if (!(error instanceof Refusal))
         platform.log.error({err: error}, 'A socket failed to open');
-      refuseUpgrade(stream, error instanceof Refusal ? error : serverFault());
+      refuseConnection(
+        stream,
+        error instanceof Refusal ? error : serverFault(),
+      );
     }
   }
 

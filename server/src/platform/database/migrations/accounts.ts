@@ -26,6 +26,12 @@ export const accounts: Migration = async ({schema}) => {
     .execute();
 
   await schema
+    .createIndex('usersByStanding')
+    .on('users')
+    .columns(['active', 'role', 'id'])
+    .execute();
+
+  await schema
     .createTable('sessions')
     .addColumn('id', 'text', primary)
     .addColumn('userId', 'text', refersTo('users.id'))

@@ -19,6 +19,7 @@ export const calendar: Migration = async ({schema}) => {
     .createTable('eventListings')
     .addColumn('eventId', 'text', refersTo('events.id'))
     .addColumn('audience', 'text', required)
+    .addColumn('mostDays', 'smallint', required)
     .addColumn('startAt', 'bigint', required)
     .addColumn('endAt', 'bigint', required)
     .addPrimaryKeyConstraint('eventListingsKey', ['eventId', 'audience'])
@@ -26,7 +27,7 @@ export const calendar: Migration = async ({schema}) => {
   await schema
     .createIndex('eventListingsByTime')
     .on('eventListings')
-    .columns(['audience', 'startAt', 'eventId', 'endAt'])
+    .columns(['audience', 'mostDays', 'startAt', 'eventId', 'endAt'])
     .execute();
 
   await schema

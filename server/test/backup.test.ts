@@ -1,0 +1,83 @@
+import {chatEndpoints, taskEndpoints} from '@staffroom/protocol';
+import {mkdtemp, readdir, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {expect, onTestFinished, test} from 'vitest';
+
+import {backUp} from '../src/commands/backup';
+import {startCompany} from './support/company';
+import {isPostgres} from './support/database';
+import {uploadPhoto} from './support/photos';
+
+async function startWithFolder() {
+  const company = await startCompany();
+  const parent = await mkdtemp(join(tmpdir(), 'staffroom-backup-'));
+  onTestFinished(() => rm(parent, {recursive: true}));
+  return {
+    company,
+    parent,
+    config: company.server().platform.config,
+    folder: join(parent, 'copy'),
+  };
+}
+
+test.runIf(!isPostgres)(
+  'a backup of a busy server restores to what it held, photos and sessions included',
+  async () => {
+    const {company, config, folder} = await startWithFolder();
+    const {admin} = company;
+    const ana = await company.hire('Ana');
+    const [id, socket] = [await ana.chatWith(admin), await ana.connect()];
+    await admin.call(taskEndpoints.create, {
+      body: {
+        title: 'Restock',
+        assigneeId: ana.id,
+        dueAt: '2999-01-01T09:00:00Z',
+      },
+    });
+    const sendPhoto = async () =>
+      socket.say(id, 'Look', {imageKey: await uploadPhoto(ana)});
+    const before = [await sendPhoto(), await sendPhoto()];
+    const download = async ({imageKey}) =>
+      (await admin.request('GET', `/media/${imageKey}`)).body;
+    const held = {
+      tasks: await ana.call(taskEndpoints.list),
+      photo: await download(before[0]),
+    };
+
+    const meanwhile = Promise.all(Array.from({length: 10}, sendPhoto));
+    expect(await backUp(config, folder)).toContain('photos');
+    await meanwhile;
+    const after = await sendPhoto();
+    await company.restore({settings: {DATA_DIR: folder}});
+
+    const {items} = await admin.call(chatEndpoints.history, {params: {id}});
+    expect(items.slice(-2)).toEqual(before.toReversed());
+    expect(items).not.toContainEqual(after);
+    for (const message of items)
+      expect(await download(message)).toEqual(held.photo);
+    expect(await ana.call(taskEndpoints.list)).toEqual(held.tasks);
+  },
+);
+
+test.runIf(!isPostgres)(
+  'a backup overwrites nothing, and names a missing database',
+  async () => {
+    const {config, parent, folder} = await startWithFolder();
+    await backUp(config, folder);
+
+    await expect(backUp(config, folder)).rejects.toThrow('not empty');
+    await expect(
+      backUp({...config, DATA_DIR: parent}, join(parent, 'other')),
+    ).rejects.toThrow('no database');
+    expect(await readdir(parent)).toEqual(['copy']);
+  },
+);
+
+test.runIf(isPostgres)(
+  'on PostgreSQL the command points to pg_dump',
+  async () => {
+    const {config, folder} = await startWithFolder();
+    await expect(backUp(config, folder)).rejects.toThrow('pg_dump');
+  },
+);
