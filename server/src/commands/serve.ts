@@ -23,6 +23,8 @@ export function runUntilStopped({url, notes, close}: Started) {
       await close();
     },
   );
+  // A log that cannot be written, as on a full disk, is no reason to stop serving.
+  process.stdout.on('error', () => {});
   const stop = new AbortController();
   stop.signal.addEventListener('abort', () => shutdown.close());
   for (const signal of STOP_SIGNALS) process.on(signal, () => stop.abort());

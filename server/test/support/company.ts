@@ -145,7 +145,8 @@ export async function startEmptyCompany(settings = {}) {
     restart: () => whileStopped(() => {}),
     server: () => server,
     db: () => server.platform.store.db,
-    runJobs: () => server.runJobs(),
+    runJobs: () =>
+      Promise.all([server, ...otherNodes].map(node => node.runJobs())),
     /** Copies the stopped server's files and database, as an operator would, and starts it again. */
     async backUp() {
       const copy = await whileStopped(() => createStorage(storage));

@@ -32,7 +32,11 @@ export function openSqlite(dataDir: string): Engine {
   const db = new Kysely<Tables>({
     dialect: new SqliteDialect({
       database: {
-        prepare: sql => statements.memo(sql),
+        // On a full disk SQLite rolls back by itself, and a second rollback's error would hide the cause.
+        prepare: sql =>
+          statements.memo(
+            sql === 'rollback' && !file.inTransaction ? 'select 1' : sql,
+          ),
         close: () => file.close(),
       },
     }),
