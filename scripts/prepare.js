@@ -1,5 +1,6 @@
 // Installs what is missing, then builds each named target that is stale:
 //   node scripts/prepare.js [server] [web] [phones]
+// npm runs it too, to build the package that it packs or installs from git, but not under `npm ci`.
 // It runs in a fresh clone, so it and lib/ are plain JavaScript on Node alone.
 import {buildPhoneBundles, buildWebApp} from './lib/app.js';
 import {install} from './lib/install.js';

@@ -9,9 +9,10 @@ const OUTPUT = 'server/dist';
 async function bundle() {
   // Not a static import: this file is loaded before anything is installed.
   const {build} = await import('esbuild');
+  // The root package lists the server's libraries, because it is the one that gets installed.
   /** @type {{dependencies: Record<string, string>}} */
   const {dependencies} = JSON.parse(
-    readFileSync(path.join(ROOT, 'server/package.json'), 'utf8'),
+    readFileSync(path.join(ROOT, 'package.json'), 'utf8'),
   );
   await build({
     absWorkingDir: ROOT,
@@ -27,9 +28,7 @@ async function bundle() {
     platform: 'node',
     target: 'node20',
     sourcemap: true,
-    external: Object.keys(dependencies).filter(
-      name => name !== '@staffroom/protocol',
-    ),
+    external: Object.keys(dependencies),
   });
 }
 
