@@ -18,13 +18,7 @@ export type AlertSettings = z.infer<typeof alertSettingsSchema>;
 
 /** The record that a tap opens. */
 export const notificationTargetSchema = z.object({
-  kind: z.enum([
-    'task',
-    'announcement',
-    'event',
-    'recognition',
-    'conversation',
-  ]),
+  kind: z.enum(['task', 'announcement', 'event', 'recognition', 'chat']),
   id: z.string(),
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

@@ -56,7 +56,7 @@ test("a message reaches the other members' iPhones once, without its text", asyn
       tokens: ['ben'],
       platform: 1,
       message: 'New message',
-      data: {body: {userId: ben.id, target: {kind: 'conversation', id}}},
+      data: {body: {userId: ben.id, target: {kind: 'chat', id}}},
     },
   ]);
   expect(JSON.stringify(pushes)).not.toMatch(/Door|Ana/);

@@ -1,4 +1,4 @@
-import {notificationFrame, notificationTargetSchema} from '@staffroom/protocol';
+import {ALERT_CATEGORIES, notificationTargetSchema} from '@staffroom/protocol';
 import {z} from 'zod';
 
 /** A schema, because a notification outlives the run of the app that showed it. */
@@ -6,16 +6,11 @@ export const alertSchema = z.object({
   /** An alert replaces a shown one with the same key. */
   key: z.string(),
   userId: z.string(),
-  category: z.enum([...notificationFrame.shape.category.options, 'chat']),
+  category: z.enum([...ALERT_CATEGORIES, 'calls']),
   title: z.string(),
   body: z.string(),
   /** Null for a summary, which opens its category's list. */
-  target: z
-    .object({
-      kind: z.enum([...notificationTargetSchema.shape.kind.options, 'chat']),
-      id: z.string(),
-    })
-    .nullable(),
+  target: notificationTargetSchema.nullable(),
   /** It is taken back once all of these are read. */
   messages: z.array(z.object({conversationId: z.string(), id: z.string()})),
 });
@@ -28,6 +23,7 @@ export const CATEGORY_NAMES: Record<AlertCategory, string> = {
   announcements: 'Announcements',
   calendar: 'Calendar',
   recognition: 'Recognition',
+  calls: 'Calls',
 };
 
 export type AlertPermission = 'granted' | 'unasked' | 'denied' | 'unavailable';

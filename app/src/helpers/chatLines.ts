@@ -1,5 +1,7 @@
 import type {ChatLine} from '@staffroom/protocol';
 
+import {durationLabel} from './durationLabel';
+
 /** Gives a person's name, and `You` for the viewer. */
 type NameOf = (userId: string) => string;
 
@@ -25,7 +27,19 @@ function listNames(names: string[]) {
     .join(' and ');
 }
 
-/** A change to a group as a sentence, such as "You added Ana, Ben and 12 others". */
+function describeCall(
+  {callKind, outcome, seconds}: Extract<ChatLine, {kind: 'call'}>,
+  caller: string,
+) {
+  const made = `${caller} made a ${callKind} call`;
+  if (outcome === 'ended') return `${made} · ${durationLabel(seconds)}`;
+  if (outcome === 'declined') return `${made} · Declined`;
+  return caller === YOU
+    ? `${made} · No answer`
+    : `Missed ${callKind} call from ${caller}`;
+}
+
+/** A call, or a change to a group, as a sentence, such as "You added Ana, Ben and 12 others". */
 export function describeLine(line: ChatLine, senderId: string, nameOf: NameOf) {
   const actor = nameOf(senderId);
   const whom = (...userIds: string[]) => listNames(userIds.map(nameOf));
@@ -38,6 +52,8 @@ export function describeLine(line: ChatLine, senderId: string, nameOf: NameOf) {
       return `${actor} added ${whom(...line.userIds)}`;
     case 'removed':
       return `${actor} removed ${whom(line.userId)}`;
+    case 'call':
+      return describeCall(line, actor);
     case 'left':
       return `${actor} left`;
     case 'admin':

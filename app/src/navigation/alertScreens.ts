@@ -66,6 +66,7 @@ const TARGETS: Partial<
 const LISTS: Record<Exclude<AlertCategory, 'announcements'>, TabName> = {
   tasks: 'Tasks',
   chat: 'Chats',
+  calls: 'Chats',
   calendar: 'Calendar',
   recognition: 'Recognition',
 };

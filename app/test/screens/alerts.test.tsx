@@ -57,6 +57,7 @@ test('a phone asks, shows a task on its channel, opens it from a tap that came b
       'announcements',
       'calendar',
       'recognition',
+      'calls',
     ]),
   );
 

@@ -42,7 +42,7 @@ export async function tellOfMissedCall(
       category: 'calls',
       title: `Missed ${call.kind} call`,
       body: displayName,
-      target: {kind: 'conversation', id: call.conversationId},
+      target: {kind: 'chat', id: call.conversationId},
     },
   );
 }

@@ -100,7 +100,7 @@ export async function pushMessage(
     category: 'chat',
     title: group ? `${sender} in ${group}` : sender,
     body: message.text ?? 'Photo',
-    target: {kind: 'conversation', id: row.conversationId},
+    target: {kind: 'chat', id: row.conversationId},
   });
 }
 

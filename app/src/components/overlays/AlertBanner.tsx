@@ -15,6 +15,7 @@ const ICONS: Record<AlertCategory, IconName> = {
   announcements: 'bullhorn',
   calendar: 'calendar',
   recognition: 'trophy',
+  calls: 'phone',
 };
 
 /** It lies below the header, whose buttons stay within reach. */

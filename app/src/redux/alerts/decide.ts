@@ -27,6 +27,10 @@ const SUMMARIES: Record<
     title: count => `News on ${count} events`,
     nameOf: ({body}) => body,
   },
+  calls: {
+    title: count => `Missed calls in ${count} chats`,
+    nameOf: ({body}) => body,
+  },
   recognition: {
     title: count => `You were recognised ${count} times`,
     nameOf: ({body}) => body,
@@ -40,7 +44,8 @@ function alertFor(state: LiveState, news: News): Alert | null {
   if (news.type === 'message.new') return chatAlert(state, news.message);
   const {category, title, body, target} = news;
   return {
-    key: `${target.kind}/${target.id}`,
+    // A missed call must not replace the alert of its chat's messages.
+    key: `${category === 'calls' ? category : target.kind}/${target.id}`,
     userId: state.chat.viewerId,
     category,
     title,

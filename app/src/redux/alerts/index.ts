@@ -15,7 +15,8 @@ export function startAlerts(store: AppStore) {
     notifier,
     storage: AsyncStorage,
     isInFront: isInForeground,
-    isOn: category => selectIsAlertOn(store.getState(), category),
+    isOn: category =>
+      category === 'calls' || selectIsAlertOn(store.getState(), category),
   });
 }
 

@@ -17,7 +17,7 @@ const ROWS: Record<AlertCategory, {icon: IconName; subtitle: string}> = {
   announcements: {icon: 'bullhorn-outline', subtitle: 'News for all staff'},
   calendar: {
     icon: 'calendar-month-outline',
-    subtitle: 'Invitations and reminders',
+    subtitle: 'Reminders and changes',
   },
   recognition: {icon: 'trophy-outline', subtitle: 'Points and honours'},
 };
