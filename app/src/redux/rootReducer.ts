@@ -4,6 +4,7 @@ import {createTransform, persistReducer} from 'redux-persist';
 
 import {api} from './api';
 import {authSlice} from './authSlice';
+import {callSlice} from './calls/callSlice';
 import {liveReducers} from './live';
 import {locationSlice} from './location/locationSlice';
 import {photoDraftsSlice} from './photoDraftsSlice';
@@ -40,6 +41,7 @@ export const rootReducer = combineReducers({
   ),
   [searchApi.reducerPath]: searchApi.reducer,
   topicChanges,
+  call: callSlice.reducer,
   location: locationSlice.reducer,
   photoDrafts: persistReducer(
     {...stored, key: 'photoDrafts'},

@@ -14,6 +14,7 @@ import {
   signedOut,
   started,
 } from './authSlice';
+import {startCalls} from './calls';
 import {startLive} from './live';
 import {startSharing} from './location';
 import {wipePhotosOnLeaving} from './photoWipe';
@@ -46,6 +47,7 @@ export function startStore() {
   persistStore(store, null, () => {
     dispatch(started(fixedServerUrl));
     startLive(store);
+    startCalls(store);
     sendTaskWork(store);
     startAlerts(store);
     startSharing(store);

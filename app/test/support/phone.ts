@@ -50,3 +50,14 @@ jest.mock('expo-calendar/legacy', () => ({
 jest.mock('expo-location', () => require('./location'));
 jest.mock('expo-task-manager', () => require('./location'));
 jest.mock('react-native-maps', () => require('./maps'));
+jest.mock('react-native-webrtc', () => ({
+  registerGlobals: jest.fn(),
+  RTCView: 'RTCView',
+}));
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  startRingback: jest.fn(),
+  stopRingback: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));
