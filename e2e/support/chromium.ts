@@ -24,6 +24,8 @@ function findChromium() {
 export const launchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
   args: [
+    // Without it, a machine that has no other network finds no route for a call.
+    '--allow-loopback-in-peer-connection',
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-gpu',

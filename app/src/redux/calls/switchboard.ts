@@ -112,8 +112,10 @@ export function openSwitchboard(ports: SwitchboardPorts) {
     const {conversationId, kind} = request;
     const shown = active()?.view();
     if (shown && shown.phase !== 'incoming') return;
-    if (shown?.id && shown.conversationId === conversationId)
-      return void (await answer(shown.id));
+    if (shown?.id && shown.conversationId === conversationId) {
+      await answer(shown.id);
+      return;
+    }
     active()?.hangUp();
     const callerName = ports.nameOf(myId);
     await open({

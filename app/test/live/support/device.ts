@@ -9,6 +9,7 @@ import {
   signedIn,
   signedOut,
 } from 'src/redux/authSlice';
+import {callSlice} from 'src/redux/calls/callSlice';
 import {selectChats, selectEntries} from 'src/redux/live/chatSelectors';
 import {createLive} from 'src/redux/live/createLive';
 import {liveReducers} from 'src/redux/live/reducers';
@@ -31,7 +32,11 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
   function launch(user: User | null) {
     let isAlive = true;
     const store = configureStore({
-      reducer: {auth: authSlice.reducer, ...liveReducers},
+      reducer: {
+        auth: authSlice.reducer,
+        call: callSlice.reducer,
+        ...liveReducers,
+      },
       middleware: defaults =>
         defaults({immutableCheck: false, serializableCheck: false}),
     });
@@ -46,13 +51,14 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
       onSignedOut: reason =>
         store.dispatch(reason === 'expired' ? sessionExpired() : signedOut()),
     });
+    const linePorts = line.portsFor(
+      client,
+      disk.mountPhotos(() => isAlive),
+    );
     const live = createLive(
       store,
       {
-        ...line.portsFor(
-          client,
-          disk.mountPhotos(() => isAlive),
-        ),
+        ...linePorts,
         storage: disk.mount(() => isAlive),
         schedule: clock.schedule,
         now: () => new Date(Date.now() + phone.clockErrorMs),
@@ -64,7 +70,7 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
       isAlive = false;
       live.stop();
     }
-    return {store, client, live, kill};
+    return {store, client, api: linePorts.api, live, kill};
   }
 
   let app = launch(null);
@@ -85,6 +91,9 @@ export function createDevice(serverUrl: string, disk: Disk = createDisk()) {
     becomes,
     get live() {
       return app.live;
+    },
+    get api() {
+      return app.api;
     },
     get store() {
       return app.store;

@@ -1,0 +1,109 @@
+import {randomUUID} from 'node:crypto';
+import type {CallService, Peer, Room} from 'src/device/calls/CallService';
+import {selectCall} from 'src/redux/calls/callSlice';
+import {createCalls} from 'src/redux/calls/createCalls';
+import {expect} from 'vitest';
+
+import {startCompany} from '../../../server/test/support/company';
+import {createDevice} from '../live/support/device';
+
+/** A phone with the app's own call logic, whose links connect as soon as they are asked for. */
+export function createPhone(serverUrl: string) {
+  const device = createDevice(serverUrl);
+  const media = {
+    allowsMicrophone: true,
+    allowsCamera: true,
+    isMicrophoneOpen: false,
+    room: null as Room | null,
+    heard: [] as unknown[],
+    setLinks(userIds: string[], link: Peer['link']) {
+      media.room?.onPeers(
+        userIds.map(userId => ({
+          userId,
+          link,
+          isMuted: false,
+          isCameraOn: false,
+        })),
+      );
+    },
+  };
+  const createService = (): CallService => ({
+    openMicrophone: async () =>
+      (media.isMicrophoneOpen = media.allowsMicrophone),
+    join: (_name, room) => void (media.room = room),
+    meet: userIds => media.setLinks(userIds, 'connected'),
+    hear: (_from, signal) => void media.heard.push(signal),
+    leave: () =>
+      void Object.assign(media, {isMicrophoneOpen: false, room: null}),
+    mute() {},
+    camera: async isOn => isOn && media.allowsCamera,
+  });
+  const calls = createCalls(device.store, device.live, {
+    api: device.api,
+    schedule: device.clock.schedule,
+    now: () => new Date(),
+    newId: randomUUID,
+    createService,
+  });
+
+  const call = () => selectCall(device.state());
+  const phases: string[] = [];
+  device.store.subscribe(() => {
+    const phase = call()?.phase;
+    if (phase && phase !== phases.at(-1)) phases.push(phase);
+  });
+
+  return {
+    ...device,
+    calls,
+    media,
+    call,
+    phases,
+    /** A phase, or the reason for which the call ended. */
+    reaches: (state: string) =>
+      expect
+        .poll(() => call()?.endReason ?? call()?.phase, {interval: 5})
+        .toBe(state),
+  };
+}
+
+export async function twoPhones() {
+  const company = await startCompany();
+  const accounts = await company.hireAll('Ana', 'Ben');
+  async function phoneOf({email}: {email: string}) {
+    const phone = createPhone(company.url);
+    await phone.signIn((await company.signIn(email)).session);
+    return phone;
+  }
+  const ana = await phoneOf(accounts[0]);
+  const ben = await phoneOf(accounts[1]);
+  const conversationId = await ana.live.directChatWith(accounts[1].id);
+
+  async function anaCalls(kind: 'voice' | 'video' = 'voice') {
+    await ana.calls.start({conversationId, kind});
+    const callId = ana.call()!.id!;
+    const {id: callerId} = accounts[0];
+    return {callId, roomName: callId, callerId, callerName: 'Ana', kind};
+  }
+
+  return {
+    company,
+    accounts,
+    ana,
+    ben,
+    conversationId,
+    phoneOf,
+    anaCalls,
+    async talk() {
+      const invite = await anaCalls();
+      await ben.calls.answer(invite.callId);
+      await ana.reaches('active');
+      await ben.reaches('active');
+      return invite;
+    },
+    async pass(ms: number) {
+      company.clock.advance(ms);
+      await company.runJobs();
+    },
+  };
+}
