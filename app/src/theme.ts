@@ -55,6 +55,8 @@ export const colors = {
   highlight: 'rgba(211, 51, 144, 0.16)',
   reactionBorder: '#C4CBD5',
   markerGrey: '#6B6F76',
+  /** Over a blur, and enough alone where the platform draws none. */
+  frosted: 'rgba(255, 255, 255, 0.82)',
   callAccept: '#28A873',
   callDecline: '#D02C1E',
 } as const;
@@ -102,6 +104,7 @@ export const spacing = {
 export const radii = {
   card: 8,
   photo: 10,
+  callControl: 10,
   field: 12,
   dialog: 12,
   button: 15,
@@ -119,6 +122,8 @@ export const sizes = {
   touch: 44,
   /** The widest that content grows on a desk. */
   column: 720,
+  /** Below this width a header has no room for both an avatar and two buttons. */
+  narrowWindow: 360,
   dialog: 400,
   explanation: 260,
   header: 66,
@@ -157,6 +162,13 @@ export const sizes = {
   replyLane: 80,
   menu: 220,
   composer: {min: 40, max: 100},
+  call: {
+    control: 48,
+    hangUp: 80,
+    answer: {width: 104, height: 56},
+    panel: '85%',
+    selfView: {width: 104, height: 140},
+  },
   day: 28,
   icon: {mark: 9, xs: 14, sm: 18, md: 24, lg: 28, xl: 44},
   avatar: {xs: 24, sm: 34, md: 40, lg: 50, xl: 88},
@@ -170,6 +182,7 @@ export const durations = {
   alert: 5000,
   longPress: 350,
   highlight: 2500,
+  callEnded: 4000,
 } as const;
 
 export const typography = {

@@ -3,6 +3,7 @@ import {
   ConfirmDialog,
   type Question,
 } from 'src/components/overlays/ConfirmDialog';
+import {useIsCallShowing} from 'src/hooks/calls/useIsCallShowing';
 
 import {useProvided} from './useProvided';
 
@@ -16,6 +17,8 @@ export const useDialog = () => useProvided(DialogContext);
 
 export function DialogProvider({children}: PropsWithChildren) {
   const [[current], setWaiting] = useState<Asked[]>([]);
+  // A dialog is a window of its own, which a call could not cover, so it waits.
+  const isCallShowing = useIsCallShowing();
   const controls = useMemo(
     () => ({
       confirm: (question: Question) =>
@@ -29,7 +32,7 @@ export function DialogProvider({children}: PropsWithChildren) {
   return (
     <DialogContext value={controls}>
       {children}
-      {current && (
+      {current && !isCallShowing && (
         <ConfirmDialog
           {...current.question}
           onAnswer={confirmed => {

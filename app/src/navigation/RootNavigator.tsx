@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {OverlayProviders} from 'src/contexts/OverlayProviders';
 import {selectAuthStatus, selectUser} from 'src/redux/authSlice';
 import {useAppSelector} from 'src/redux/hooks';
+import {CallOverlay} from 'src/screens/call/CallOverlay';
 import {colors} from 'src/theme';
 
 import {TabNavigator} from './TabNavigator';
@@ -44,23 +45,25 @@ export function RootNavigator() {
         formatter: (options, route) =>
           `${String(options?.title ?? route?.name ?? '')} · Staffroom`,
       }}>
-      <OverlayProviders>
-        <WithNotices>
-          <Stack.Navigator
-            screenOptions={{headerShown: false, cardStyle: styles.card}}>
-            {user && <Stack.Screen name="Tabs" component={TabNavigator} />}
-            {screensFor(user).map(([name, {component, title}]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                options={{title}}
-              />
-            ))}
-          </Stack.Navigator>
-        </WithNotices>
-        {user && readyFor === user.id && <Alerts />}
-      </OverlayProviders>
+      <CallOverlay>
+        <OverlayProviders>
+          <WithNotices>
+            <Stack.Navigator
+              screenOptions={{headerShown: false, cardStyle: styles.card}}>
+              {user && <Stack.Screen name="Tabs" component={TabNavigator} />}
+              {screensFor(user).map(([name, {component, title}]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                  options={{title}}
+                />
+              ))}
+            </Stack.Navigator>
+          </WithNotices>
+          {user && readyFor === user.id && <Alerts />}
+        </OverlayProviders>
+      </CallOverlay>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
+import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/text/Text';
 import {colors, radii, sizes, spacing} from 'src/theme';
 
@@ -7,6 +8,9 @@ type Props = {
   message: string;
   tone?: 'warning' | 'danger';
   action?: {label: string; onPress: () => void};
+  onDismiss?: () => void;
+  /** Not news, so a screen reader does not interrupt with it. */
+  isStanding?: boolean;
   /** Rounds the corners, for a banner among a form's fields. */
   inset?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -16,19 +20,29 @@ export function Banner({
   message,
   tone = 'warning',
   action,
+  onDismiss,
+  isStanding,
   inset,
   style,
 }: Props) {
   return (
     <View
-      role="alert"
-      aria-live="polite"
+      role={isStanding ? 'note' : 'alert'}
+      aria-live={isStanding ? 'off' : 'polite'}
       style={[styles.banner, styles[tone], inset && styles.inset, style]}>
       <View style={[styles.dot, {backgroundColor: colors[tone]}]} />
       <Text variant="captionStrong" style={styles.message}>
         {message}
       </Text>
       {action && <Button compact {...action} />}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label="Dismiss notice"
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
     </View>
   );
 }
@@ -46,4 +60,5 @@ const styles = StyleSheet.create({
   inset: {paddingVertical: spacing.md, borderRadius: radii.field},
   dot: {width: sizes.dot, height: sizes.dot, borderRadius: radii.round},
   message: {flex: 1},
+  dismiss: {marginRight: -spacing.md},
 });

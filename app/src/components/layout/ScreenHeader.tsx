@@ -25,7 +25,7 @@ export function ScreenHeader({
   right,
   titleAction,
 }: Props) {
-  const pushedVariant = left ? 'name' : 'heading';
+  const pushedVariant = left === undefined ? 'heading' : 'name';
   const identity = (
     <>
       {left}

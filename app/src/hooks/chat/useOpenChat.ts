@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
 import {isInForeground, watchForeground} from 'src/device/foreground';
+import {useIsCallShowing} from 'src/hooks/calls/useIsCallShowing';
 import {useAppDispatch} from 'src/redux/hooks';
 import {chatClosed, chatOpened} from 'src/redux/live/chatSlice';
 
@@ -8,6 +9,7 @@ import {chatClosed, chatOpened} from 'src/redux/live/chatSlice';
 export function useOpenChat(conversationId: string) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const isCovered = useIsCallShowing();
   const isInFront = useSyncExternalStore(watchForeground, isInForeground);
 
   useEffect(() => {
@@ -16,5 +18,5 @@ export function useOpenChat(conversationId: string) {
     return () => void dispatch(chatClosed(conversationId));
   }, [dispatch, conversationId, isFocused]);
 
-  return isFocused && isInFront;
+  return isFocused && isInFront && !isCovered;
 }

@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {AlertBanner} from 'src/components/overlays/AlertBanner';
 import type {Alert} from 'src/device/alert';
+import {useIsCallShowing} from 'src/hooks/calls/useIsCallShowing';
 import {pushGateway} from 'src/redux/alerts';
 import {durations} from 'src/theme';
 
@@ -11,7 +12,7 @@ import {navigationRef} from '../navigationRef';
 /** Opens tapped notifications, and shows the alerts that come while the app is in front, in turn. */
 export function Alerts() {
   const [alerts, setAlerts] = useState<Alert[]>([]);
-  const [alert] = alerts;
+  const alert = useIsCallShowing() ? undefined : alerts[0];
 
   useEffect(() => {
     const stops = [

@@ -1,9 +1,11 @@
 import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
+import {useOneTimeNotice} from 'src/hooks/ui/useOneTimeNotice';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {api} from 'src/redux/api';
 import {useAppDispatch} from 'src/redux/hooks';
 import {UpcomingEvents} from 'src/screens/calendar/UpcomingEvents';
+import {TurnNotice} from 'src/screens/call/TurnNotice';
 import {EmployeeOfMonthCard} from 'src/screens/recognition/EmployeeOfMonthCard';
 import {spacing} from 'src/theme';
 
@@ -14,6 +16,7 @@ import {Section} from './Section';
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
+  const turnNotice = useOneTimeNotice('turnNoticeSeen');
   const pullToRefresh = usePullToRefresh(() => {
     dispatch(
       api.util.invalidateTags([
@@ -30,6 +33,7 @@ export function HomeScreen() {
     <ScrollView
       refreshControl={<RefreshControl {...pullToRefresh} />}
       contentContainerStyle={styles.sections}>
+      {!turnNotice.isDismissed && <TurnNotice onDismiss={turnNotice.dismiss} />}
       <DueToday />
       <Section
         title="Announcements"

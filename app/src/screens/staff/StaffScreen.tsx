@@ -10,6 +10,7 @@ import {ListState} from 'src/components/lists/ListState';
 import {usePeople} from 'src/hooks/people/usePeople';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import type {ScreenProps} from 'src/navigation/types';
+import {TurnNotice} from 'src/screens/call/TurnNotice';
 import {sizes, spacing} from 'src/theme';
 
 import {StaffRow} from './components/StaffRow';
@@ -71,6 +72,9 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>) {
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            query ? null : <TurnNotice style={styles.search} />
+          }
           renderItem={({item}) => (
             <StaffRow
               person={item}

@@ -1,4 +1,5 @@
 import {ROLE_LABELS, type User} from '@staffroom/protocol';
+import {useWindowDimensions} from 'react-native';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {Avatar} from 'src/components/people/Avatar';
 import {useChatIdentity} from 'src/hooks/chat/useChatIdentity';
@@ -6,6 +7,8 @@ import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {useAppSelector} from 'src/redux/hooks';
 import type {ConversationDetails} from 'src/redux/live/thread';
 import {selectTypingIds} from 'src/redux/live/typingSlice';
+import {ChatCallButtons} from 'src/screens/call/ChatCallButtons';
+import {sizes} from 'src/theme';
 
 import {usePeopleAmong} from './usePeopleAmong';
 
@@ -27,6 +30,7 @@ export function ConversationHeader({conversation, onBack}: Props) {
   const typists = usePeopleAmong(
     useAppSelector(state => selectTypingIds(state, conversationId)),
   );
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
   const isGroup = type === 'group';
   const about = isGroup
     ? `${memberIds.length} ${memberIds.length === 1 ? 'member' : 'members'}`
@@ -37,7 +41,13 @@ export function ConversationHeader({conversation, onBack}: Props) {
     <ScreenHeader
       title={title}
       subtitle={whoIsTyping(typists, isGroup) ?? about}
-      left={<Avatar {...avatar} />}
+      left={!isNarrow && <Avatar {...avatar} />}
+      right={
+        <ChatCallButtons
+          conversationId={conversationId}
+          memberIds={memberIds}
+        />
+      }
       titleAction={{
         label: `${title}, chat info`,
         onPress: () => navigation.navigate('ChatInfo', {conversationId}),

@@ -6,6 +6,7 @@ import {useAppSelector} from 'src/redux/hooks';
 import type {ChatSummary} from 'src/redux/live/chatSelectors';
 import {type Tick, selectTick} from 'src/redux/live/receipts';
 import {selectTypingIds} from 'src/redux/live/typingSlice';
+import {markOfCall} from 'src/screens/call/markOfCall';
 
 const PREVIEW_LENGTH = 160;
 
@@ -55,6 +56,10 @@ export function usePreview({
   if (latest.line)
     return {
       kind: 'message',
+      icon:
+        latest.line.kind === 'call'
+          ? markOfCall(latest.line, isOwn).icon
+          : undefined,
       text: describeLine(latest.line, latest.senderId, nameOf),
     };
 

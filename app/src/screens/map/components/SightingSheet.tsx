@@ -3,6 +3,7 @@ import {Tag} from 'src/components/badges/Tag';
 import {ListRow} from 'src/components/lists/ListRow';
 import {momentLabel} from 'src/helpers/momentLabel';
 import {useNow} from 'src/hooks/ui/useNow';
+import {PersonCallButtons} from 'src/screens/call/PersonCallButtons';
 import {spacing} from 'src/theme';
 
 import {useSightings} from '../hooks/useSightings';
@@ -50,6 +51,7 @@ export function SightingSheet({userId}: Props) {
           subtitle="Nothing was shared in the last 24 hours."
         />
       )}
+      <PersonCallButtons userId={userId} />
     </>
   );
 }

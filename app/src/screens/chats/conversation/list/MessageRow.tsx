@@ -37,7 +37,7 @@ export const MessageRow = memo(function Row({
       {startsDay && <DayDivider at={entry.at} />}
       {isFirstNew && <NewMessagesDivider />}
       {entry.line ? (
-        <ServerLine line={entry.line} senderId={entry.senderId} />
+        <ServerLine line={entry.line} senderId={entry.senderId} at={entry.at} />
       ) : (
         <View
           testID={isHighlighted ? 'highlighted' : undefined}

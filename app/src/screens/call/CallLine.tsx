@@ -1,0 +1,49 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon} from 'src/components/text/Icon';
+import {Text} from 'src/components/text/Text';
+import {clockTime} from 'src/helpers/chatTimes';
+import {colors, radii, spacing} from 'src/theme';
+
+import {type CallLineData, markOfCall} from './markOfCall';
+
+type Props = {line: CallLineData; isOwn: boolean; sentence: string; at: string};
+
+/** What a call leaves in its chat. */
+export function CallLine({line, isOwn, sentence, at}: Props) {
+  const {icon, isMissed} = markOfCall(line, isOwn);
+  return (
+    <View style={styles.line}>
+      <Icon
+        name={icon}
+        size="sm"
+        color={isMissed ? 'dangerText' : 'textSecondary'}
+      />
+      <Text
+        variant="captionStrong"
+        color={isMissed ? 'dangerText' : 'text'}
+        style={styles.sentence}>
+        {sentence}
+      </Text>
+      <Text variant="tiny" color="textSecondary" style={styles.time}>
+        {clockTime(at)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    maxWidth: '90%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.panel,
+    backgroundColor: colors.white,
+  },
+  sentence: {flexShrink: 1},
+  time: {flexShrink: 0},
+});

@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {Text} from 'src/components/text/Text';
+import {durationLabel} from 'src/helpers/durationLabel';
+import {useNow} from 'src/hooks/ui/useNow';
+
+const SECOND_MS = 1000;
+
+type Props = {since: string};
+
+export function Duration({since}: Props) {
+  const elapsedMs = Math.max(0, useNow(SECOND_MS) - Date.parse(since));
+  return (
+    <Text
+      role="timer"
+      variant="input"
+      color="textSecondary"
+      centered
+      style={styles.figures}>
+      {durationLabel(Math.floor(elapsedMs / SECOND_MS))}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({figures: {fontVariant: ['tabular-nums']}});
