@@ -1,12 +1,17 @@
 import {Component, type PropsWithChildren} from 'react';
 import {EmptyState} from 'src/components/feedback/EmptyState';
 import {Screen} from 'src/components/layout/Screen';
+import {reportError} from 'src/device/crashReports';
 
 /** A class, because React offers no hook for this. The store lies outside it and keeps sending. */
 export class ErrorBoundary extends Component<PropsWithChildren> {
   override state = {hasFailed: false};
 
   static getDerivedStateFromError = () => ({hasFailed: true});
+
+  override componentDidCatch(error: unknown) {
+    reportError(error);
+  }
 
   override render() {
     if (!this.state.hasFailed) return this.props.children;
