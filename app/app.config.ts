@@ -1,11 +1,14 @@
 import type {ExpoConfig} from 'expo/config';
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withGradleProperties,
-} from 'expo/config-plugins';
+import {existsSync} from 'node:fs';
+import path from 'node:path';
 
-const applicationId = process.env.APP_ID ?? 'app.staffroom';
+const ACCENT = '#D33390';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+
+const applicationId = process.env.APP_ID || 'app.staffroom';
+const buildNumber = process.env.APP_BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(buildNumber))
+  throw new Error('APP_BUILD_NUMBER must be a whole number from 1 up.');
 
 const cameraPermission =
   'Staffroom uses the camera for photos in chats and tasks, and for video calls.';
@@ -19,6 +22,16 @@ const mapsKeys = {
   ios: process.env.GOOGLE_MAPS_KEY_IOS,
 };
 
+const ifSupplied = (file: string) =>
+  existsSync(path.join(__dirname, file)) ? file : undefined;
+const firebaseFiles = {
+  android: ifSupplied('./google-services.json'),
+  ios: ifSupplied('./GoogleService-Info.plist'),
+};
+
+const platformsWith = (settings: Record<string, string | undefined>) =>
+  Object.keys(settings).filter(platform => settings[platform]);
+
 const config: ExpoConfig = {
   name: 'Staffroom',
   slug: 'staffroom',
@@ -26,22 +39,60 @@ const config: ExpoConfig = {
   scheme: 'staffroom',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  ios: {bundleIdentifier: applicationId, supportsTablet: true},
-  // A backup would carry one person's chats to whoever restores a shared phone.
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: applicationId,
+    buildNumber,
+    appleTeamId: process.env.APP_APPLE_TEAM_ID,
+    supportsTablet: true,
+    googleServicesFile: firebaseFiles.ios,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Staffroom connects to your company’s server, and to colleagues in a call, on this network.',
+    },
+  },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
+    // A backup would carry one person's chats to whoever restores a shared phone.
     allowBackup: false,
-    // Without it, Android may deliver a reminder late.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ACCENT,
+    },
   },
-  web: {bundler: 'metro', output: 'single'},
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: './assets/favicon.png',
+    themeColor: '#FFFFFF',
+  },
+  // Expo applies these from last to first, so ours have the last word.
   plugins: [
-    'expo-notifications',
+    './plugins/withPermissions',
+    './plugins/withAndroidServices',
+    './plugins/withLargerStorage',
+    './plugins/withPatchedCallKeep',
+    './plugins/withVoipPushes',
+    './plugins/withCrashlytics',
+    ['expo-dev-client', {addGeneratedScheme: false}],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+      },
+    ],
+    ['expo-notifications', {icon: NOTIFICATION_ICON, color: ACCENT}],
     [
       'expo-calendar',
       {
         calendarPermission:
           'Staffroom adds the events that you choose to your calendar.',
+        remindersPermission: false,
       },
     ],
     [
@@ -62,10 +113,12 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission: locationPermission,
         locationAlwaysAndWhenInUsePermission: locationPermission,
-        locationAlwaysPermission: locationPermission,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
     [
@@ -80,28 +133,9 @@ const config: ExpoConfig = {
   extra: {
     /** Without it, the phone app asks for the company's server at sign-in. */
     serverUrl: process.env.APP_SERVER_URL,
-    mapPlatforms: Object.entries(mapsKeys).flatMap(([platform, key]) =>
-      key ? [platform] : [],
-    ),
+    mapPlatforms: platformsWith(mapsKeys),
+    crashReportPlatforms: platformsWith(firebaseFiles),
   },
 };
 
-// expo-notifications links Firebase Messaging, which would register with Google unasked.
-const withoutHostedPush = withAndroidManifest(config, manifest => {
-  AndroidConfig.Manifest.addMetaDataItemToMainApplication(
-    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults),
-    'firebase_messaging_auto_init_enabled',
-    'false',
-  );
-  return manifest;
-});
-
-// Android gives AsyncStorage 6 MB unless told otherwise, and a full store could not queue a message.
-export default withGradleProperties(withoutHostedPush, gradle => {
-  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-    gradle.modResults,
-    'AsyncStorage_db_size_in_MB',
-    '100',
-  );
-  return gradle;
-});
+export default config;

@@ -22,7 +22,7 @@ function appSources() {
       .sort()
       .map(name => `app/${name}`),
     settings: Object.entries(process.env)
-      .filter(([name]) => /^(APP|EXPO_PUBLIC)_/.test(name))
+      .filter(([name]) => /^(APP|EXPO_PUBLIC|GOOGLE_MAPS)_/.test(name))
       .sort(),
   };
 }

@@ -1,0 +1,34 @@
+import {
+  type ConfigPlugin,
+  type ExportedConfig,
+  withPlugins,
+} from 'expo/config-plugins';
+
+const PLATFORMS = ['android', 'ios'] as const;
+
+const withCrashlytics: ConfigPlugin = (config: ExportedConfig) => {
+  const without = PLATFORMS.filter(name => !config[name]?.googleServicesFile);
+  if (without.length === PLATFORMS.length) return config;
+
+  // Firebase's plugins edit both platforms, and fail on one that has no file.
+  const untouched = Object.fromEntries(
+    without.map(name => [name, {...config.mods?.[name]}]),
+  );
+  const linked: ExportedConfig = withPlugins(config, [
+    // Its Swift package would make every other library a dynamic framework.
+    ['@react-native-firebase/app', {ios: {disableSPM: true}}],
+    '@react-native-firebase/crashlytics',
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          useFrameworks: 'static',
+          forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+        },
+      },
+    ],
+  ]);
+  return {...linked, mods: {...linked.mods, ...untouched}};
+};
+
+export default withCrashlytics;
