@@ -73,6 +73,8 @@ export const callClientFrames = [
    * Someone whose socket is gone for 20 s has left. It is answered with `call.update`.
    */
   z.object({type: z.literal('call.attach'), callId: idField, peerId: idField}),
+  /** Hangs up with no reply, for a device that is about to sign out and cannot wait for one. */
+  z.object({type: z.literal('call.leave'), callId: idField, peerId: idField}),
   z.object({
     type: z.literal('call.signal'),
     callId: idField,

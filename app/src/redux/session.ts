@@ -2,6 +2,7 @@ import type {Session} from '@staffroom/protocol';
 import {apiClient} from 'src/apis/client';
 
 import {signedIn, signedOut} from './authSlice';
+import {calls} from './calls';
 import type {AppDispatch} from './store';
 
 export const signIn = (session: Session) => async (dispatch: AppDispatch) => {
@@ -11,6 +12,7 @@ export const signIn = (session: Session) => async (dispatch: AppDispatch) => {
 
 /** Wipes this device at once, and tells the server if it can be reached. */
 export const signOut = () => async (dispatch: AppDispatch) => {
+  calls().beforeSignOut();
   const farewell = apiClient.endSession();
   dispatch(signedOut());
   await farewell;

@@ -97,9 +97,18 @@ test('an offline hang-up frees the microphone at once, and reaches the server la
   await ben.reaches('ended');
 });
 
-test('signing out ends a call', async () => {
+test('signing out ends a call at both ends', async () => {
+  const {ana, ben, talk} = await twoPhones();
+  await talk();
+  ana.calls.beforeSignOut();
+  await ana.signOut();
+  await ben.reaches('ended');
+});
+
+test('signing out offline frees the microphone, and the server frees the seat', async () => {
   const {ana, ben, talk, pass} = await twoPhones();
   await talk();
+  await ana.goOffline();
   await ana.signOut();
   expect(ana.media.isMicrophoneOpen).toBe(false);
   expect(ana.call()).toBeNull();

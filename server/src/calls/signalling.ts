@@ -4,6 +4,7 @@ import {SECOND} from '../platform/clock';
 import type {FrameHandlers, Platform} from '../platform/feature';
 import type {Client} from '../platform/live/client';
 import {Refusal} from '../platform/refusal';
+import {hangUp} from './answering';
 import {getSeat} from './calls';
 
 const GONE_AFTER_MS = 20 * SECOND;
@@ -39,6 +40,9 @@ export function createSignalling({store, clock}: Platform) {
         type: 'call.update',
         call: (await getSeat(store.db, callId, client.userId)).call,
       });
+    },
+    async 'call.leave'({callId, peerId}, {userId}) {
+      await store.write(change => hangUp(change, callId, userId, peerId));
     },
     async 'call.signal'({callId, toUserId, signal}, client) {
       // As a change, it waits its turn, so an offer is never overtaken by its candidates.

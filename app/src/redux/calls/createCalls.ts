@@ -61,6 +61,8 @@ export function createCalls(store: CallStore, live: Live, ports: CallPorts) {
     answer: async (callId: string) => (await board?.answer(callId)) ?? false,
     /** Declines or leaves. Without an id, the current call. */
     hangUp: (callId?: string) => board?.hangUp(callId),
+    /** Tells the others at once. A request would not outlive the sign-out that follows. */
+    beforeSignOut: () => board?.leaveNow(),
     mute: (isOn: boolean) => board?.active()?.mute(isOn),
     camera: (isOn: boolean) => void board?.active()?.camera(isOn),
     flipCamera: () => void board?.active()?.flipCamera(),

@@ -157,6 +157,13 @@ export function openSwitchboard(ports: SwitchboardPorts) {
       active()?.attach();
       void tryRefresh();
     },
+    leaveNow() {
+      if (!latest?.isLive()) return;
+      const {id: callId, phase} = latest.view();
+      // A ring is left to the person's other devices.
+      if (callId && phase !== 'incoming')
+        ports.send({type: 'call.leave', callId, peerId: latest.peerId});
+    },
     close() {
       isClosed = true;
       server.stop();
