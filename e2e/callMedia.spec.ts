@@ -78,6 +78,7 @@ calling(
     await expectArriving(omar, [BOTH]);
 
     await button(omar, 'Hang up').click();
+    await expect(mia.getByText('Call ended', {exact: true})).toBeVisible();
     for (const page of [mia, omar])
       await expect.poll(() => devicesInUse(page)).toEqual([]);
   },
