@@ -29,6 +29,8 @@ export function Participants({call, avatar, isGroup}: Props) {
   const nameOf = useNameOf();
   const others = call.members.filter(({userId}) => userId !== me.id);
   const isGrid = others.length > 1;
+  const hasSelfView =
+    call.isCameraOn || (call.kind === 'video' && !call.isCameraDenied);
   const size = others.length > 3 ? 'lg' : 'xl';
 
   const tiles = others.map(member => {
@@ -80,9 +82,7 @@ export function Participants({call, avatar, isGroup}: Props) {
       <View style={styles.only}>
         {tiles[0] ?? <Tile avatar={{...avatar, size}} name={avatar.name} />}
       </View>
-      {(call.isCameraOn || call.kind === 'video') && (
-        <View style={styles.selfView}>{self}</View>
-      )}
+      {hasSelfView && <View style={styles.selfView}>{self}</View>}
     </View>
   );
 }

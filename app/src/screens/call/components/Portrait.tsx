@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    padding: spacing.gutter,
   },
   title: {alignSelf: 'stretch', marginTop: spacing.sm},
 });
