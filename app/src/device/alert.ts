@@ -42,6 +42,8 @@ export interface Notifier {
   clear(): Promise<void>;
   /** Also tells of the tap that launched the app. Returns the way to stop. */
   onTap(listener: (alert: Alert) => void): () => void;
+  /** The relay's pushes that come while the app is open, which the system does not show. */
+  onPush(listener: (alert: Alert, newsId: number) => void): void;
   /** Runs a job while no other copy of the app on this device runs one. */
   alone(job: () => Promise<void>): Promise<void>;
 }

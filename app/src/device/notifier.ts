@@ -1,21 +1,45 @@
+import {notificationTargetSchema} from '@staffroom/protocol';
 import * as Notifications from 'expo-notifications';
 import {Linking} from 'react-native';
+import {z} from 'zod';
 
-import {type Notifier, alertSchema} from './alert';
+import {type Alert, type Notifier, alertSchema} from './alert';
 import {contentOf, createChannels} from './notificationContent';
+
+const relayPushSchema = alertSchema
+  .pick({userId: true, category: true})
+  .extend({id: z.string(), target: notificationTargetSchema});
+
+const pushOf = ({request}: Notifications.Notification) =>
+  relayPushSchema.safeParse(request.content.data).data;
+
+function alertOf(notification: Notifications.Notification): Alert | undefined {
+  const {identifier, content} = notification.request;
+  const push = pushOf(notification);
+  if (!push) return alertSchema.safeParse(content.data).data;
+  const {id, ...about} = push;
+  return {
+    ...about,
+    key: identifier,
+    title: content.title ?? '',
+    body: content.body ?? '',
+    messages:
+      push.category === 'chat' ? [{conversationId: push.target.id, id}] : [],
+  };
+}
 
 // Without a handler, one that is posted just as the app comes to the front is dropped.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification(notification) {
+    const isShown = !pushOf(notification);
+    return {
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+      shouldPlaySound: isShown,
+      shouldSetBadge: false,
+    };
+  },
 });
-
-const alertOf = ({request}: Notifications.Notification) =>
-  alertSchema.safeParse(request.content.data).data;
 
 export const notifier: Notifier = {
   async permission() {
@@ -67,6 +91,13 @@ export const notifier: Notifier = {
     const launch = Notifications.getLastNotificationResponse();
     if (launch) hear(launch);
     return () => taps.remove();
+  },
+
+  onPush(listener) {
+    Notifications.addNotificationReceivedListener(notification => {
+      const [push, alert] = [pushOf(notification), alertOf(notification)];
+      if (push && alert) listener(alert, Number(push.id));
+    });
   },
 
   alone: job => job(),

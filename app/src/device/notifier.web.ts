@@ -65,6 +65,8 @@ export const notifier: Notifier = {
     return () => void tapListeners.delete(listener);
   },
 
+  onPush: () => undefined,
+
   async alone(job) {
     if (document.hidden) await pause(HIDDEN_TAB_WAITS_MS);
     if (!isSecureContext) return job();

@@ -15,6 +15,7 @@ import {
   started,
 } from './authSlice';
 import {startCalls} from './calls';
+import {startClosedApp} from './closedApp';
 import {startLive} from './live';
 import {startSharing} from './location';
 import {wipePhotosOnLeaving} from './photoWipe';
@@ -22,7 +23,7 @@ import {startReminders} from './reminders';
 import {createStore} from './store';
 import {sendTaskWork} from './taskWork/sendTaskWork';
 
-/** The app's store, joined to storage, the server and the device. */
+/** The app's store, joined to storage, the server and the device. It needs no screen. */
 export function startStore() {
   const store = createStore();
   const {dispatch} = store;
@@ -49,7 +50,8 @@ export function startStore() {
     startLive(store);
     startCalls(store);
     sendTaskWork(store);
-    startAlerts(store);
+    const relay = startClosedApp(store);
+    startAlerts(store, relay);
     startSharing(store);
     startReminders(store);
   });

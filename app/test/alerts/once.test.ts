@@ -24,6 +24,25 @@ test('what was heard live is not heard again by catch-up, after a kill or after 
   await phone.hears('Hello', 'Sweep', 'Mop');
 });
 
+test('what came while the phone was off is heard though its cache was lost', async () => {
+  const {ben, phone, say, assign} = await bensPhone();
+  await phone.relaunch();
+  await expect
+    .poll(() => [...ben.disk.values.keys()].join())
+    .toMatch(/alerts\/[^,]+\/cursor/);
+  await ben.goOffline();
+  await assign('Sweep');
+  await say('Hello');
+  for (const key of ben.disk.values.keys()) {
+    if (key.startsWith('cache/')) ben.disk.values.delete(key);
+  }
+
+  ben.line.isCut = false;
+  await phone.relaunch();
+
+  await phone.hears('Sweep', 'Hello');
+});
+
 test('a frame that was dropped is heard by catch-up, though a later one came first', async () => {
   const {ben, phone, assign} = await bensPhone();
   ben.line.dropsIncoming = frame => 'body' in frame && frame.body === 'Sweep';

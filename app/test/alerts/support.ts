@@ -28,12 +28,14 @@ export function withAlerts(device: Device) {
       tap = listener;
       return () => {};
     },
+    onPush() {},
     alone: job => job(),
   };
 
   function start() {
     const {store, live} = device;
     const gateway = createPushGateway(store, live, {
+      api: device.api,
       notifier,
       storage: device.disk.mount(() => device.store === store),
       isInFront: () => phone.isInFront,

@@ -1,6 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 
 import {startFieldCompany} from '../support/fieldCompany';
+import {lasting, wipeLasting} from '../support/lastingStorage';
 import {gps} from '../support/location';
 
 const SECOND = 1000;
@@ -8,43 +9,12 @@ const MINUTE = 60 * SECOND;
 const HOUR = 60 * MINUTE;
 const DEGREES_PER_METRE = 1 / 111_195;
 
-// What a phone keeps between runs of the app. A run that was killed can no longer reach it.
-const mockPhone = {
-  run: 0,
-  disk: new Map<string, string>(),
-  keychain: false as object | false,
-  isKeychainBroken: false,
-};
-function mockWhileAlive(methods: Record<string, (...args: any[]) => unknown>) {
-  const {run} = mockPhone;
-  return Object.fromEntries(
-    Object.entries(methods).map(([name, method]) => [
-      name,
-      async (...args: any[]) =>
-        run === mockPhone.run ? method(...args) : new Promise(() => {}),
-    ]),
-  );
-}
 jest.mock('@react-native-async-storage/async-storage', () =>
-  mockWhileAlive({
-    getItem: key => mockPhone.disk.get(key) ?? null,
-    setItem: (key, value) => mockPhone.disk.set(key, value),
-    removeItem: key => mockPhone.disk.delete(key),
-    getAllKeys: () => [...mockPhone.disk.keys()],
-  }),
+  require('../support/lastingStorage').asyncStorage(),
 );
-jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: {},
-  STORAGE_TYPE: {},
-  ...mockWhileAlive({
-    getGenericPassword() {
-      if (mockPhone.isKeychainBroken) throw new Error('The keychain is locked');
-      return mockPhone.keychain;
-    },
-    setGenericPassword: (_, password) => (mockPhone.keychain = {password}),
-    resetGenericPassword: () => (mockPhone.keychain = false),
-  }),
-}));
+jest.mock('react-native-keychain', () =>
+  require('../support/lastingStorage').keychain(),
+);
 
 let company: Awaited<ReturnType<typeof startFieldCompany>>;
 let clockOffset: number;
@@ -56,24 +26,20 @@ const realNow = Date.now;
 beforeEach(async () => {
   clockOffset = 0;
   Date.now = () => realNow() + clockOffset;
-  Object.assign(mockPhone, {
-    disk: new Map(),
-    keychain: false,
-    isKeychainBroken: false,
-  });
+  wipeLasting();
   gps.running.clear();
   gps.background = {granted: true};
   company = await startFieldCompany();
   worker = await company.hire('Farid');
 });
 afterEach(async () => {
-  mockPhone.run++;
+  lasting.run++;
   Date.now = realNow;
   await company.stop();
 });
 
 function kill(nextState: 'active' | 'background') {
-  mockPhone.run++;
+  lasting.run++;
   gps.tasks.clear();
   jest.resetModules();
   require('react-native').AppState.currentState = nextState;
@@ -98,7 +64,7 @@ async function startShift(expected = 'sharing') {
   await sharing().setOnShift(true);
   await waitFor(() => {
     expect(store.getState().location.shift.reported.status).toBe(expected);
-    expect(mockPhone.disk.get('persist:auth')).toContain(worker.user.id);
+    expect(lasting.disk.get('persist:auth')).toContain(worker.user.id);
   });
 }
 
@@ -163,12 +129,12 @@ test('the entry file alone, with nothing drawn, is enough to send a fix', async 
 
 test('a keychain that throws during a ping signs nobody out, and the ping is retried', async () => {
   await startShift();
-  mockPhone.isKeychainBroken = true;
+  lasting.isKeychainBroken = true;
   await fix(500);
   expect((await onServer()).at).toBeNull();
   expect(store.getState().auth.status).toBe('signedIn');
 
-  mockPhone.isKeychainBroken = false;
+  lasting.isKeychainBroken = false;
   await pass(30 * SECOND);
   await fix(500);
   expect((await onServer()).metresNorth).toBe(500);
@@ -176,13 +142,13 @@ test('a keychain that throws during a ping signs nobody out, and the ping is ret
 
 test('the end of a shift that could not be reported is reported later, with no position', async () => {
   await startShift();
-  mockPhone.isKeychainBroken = true;
+  lasting.isKeychainBroken = true;
   await sharing().setOnShift(false);
   await sharing().check();
   expect(gps.running.size).toBe(0);
   expect((await onServer()).status).toBe('sharing');
 
-  mockPhone.isKeychainBroken = false;
+  lasting.isKeychainBroken = false;
   restartHeadless();
   await fix();
   expect((await onServer()).count).toBe(0);
@@ -234,12 +200,12 @@ test('the next person on the phone does not inherit the shift', async () => {
   await fix();
   expect(gps.running.size).toBe(0);
   expect((await onServer()).count).toBe(0);
-  expect(mockPhone.disk.has('location/shift')).toBe(false);
+  expect(lasting.disk.has('location/shift')).toBe(false);
 });
 
 test('an expired session stops the updates', async () => {
   await startShift();
-  mockPhone.keychain = false;
+  lasting.keychain = false;
   await fix();
   await waitFor(() => expect(gps.running.size).toBe(0));
 });

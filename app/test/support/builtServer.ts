@@ -16,7 +16,7 @@ const MOVABLE_CLOCK = `data:text/javascript,
   if (isMainThread) process.channel.unref();`;
 
 /** The real server as a child process, since Jest's phone environment cannot load it. */
-export async function startBuiltServer() {
+export async function startBuiltServer(settings = {}) {
   const DATA_DIR = mkdtempSync(path.join(tmpdir(), 'staffroom-screens-'));
   const child = spawn(
     process.execPath,
@@ -26,7 +26,7 @@ export async function startBuiltServer() {
       path.join(__dirname, '../../../server/dist/main.js'),
     ],
     {
-      env: {DATA_DIR, ADMIN_EMAIL, PORT: '0'},
+      env: {DATA_DIR, ADMIN_EMAIL, PORT: '0', ...settings},
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     },
   );

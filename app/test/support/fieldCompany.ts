@@ -3,8 +3,8 @@ import axios from 'axios';
 import {ADMIN_EMAIL, startBuiltServer} from './builtServer';
 
 /** A real server, and the people who are not on the phone under test. */
-export async function startFieldCompany() {
-  const server = await startBuiltServer();
+export async function startFieldCompany(settings = {}) {
+  const server = await startBuiltServer(settings);
 
   async function call(
     method: string,

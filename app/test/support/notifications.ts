@@ -3,7 +3,7 @@ export const AndroidImportance = {HIGH: 6};
 export const SchedulableTriggerInputTypes = {DATE: 'date'};
 export const PermissionStatus = {GRANTED: 'granted'};
 
-export const system = {
+const createSystem = () => ({
   permission: {status: 'undetermined', granted: false, canAskAgain: true},
   answer: {status: 'granted', granted: true, canAskAgain: true},
   channels: new Set<string>(),
@@ -12,13 +12,40 @@ export const system = {
   scheduled: new Map<string, any>(),
   lastResponse: null as any,
   listeners: new Set<(response: any) => void>(),
+  receivers: new Set<(notification: any) => void>(),
+  handler: null as any,
+  takesPushes: false,
   tap(request: any) {
     system.lastResponse = {notification: {request}};
     system.listeners.forEach(listener => listener(system.lastResponse));
   },
-};
+  /** Apple delivers what the relay was asked to send. Only an app in front is asked about it. */
+  async push({collapse_id, title, message, data}: any, isInFront = false) {
+    const content = {title, body: message, data: data.body};
+    const request = {identifier: collapse_id, content};
+    if (isInFront) {
+      system.receivers.forEach(receiver => receiver({request}));
+      const wish = await system.handler.handleNotification({request});
+      if (!wish.shouldShowBanner) return;
+    }
+    system.tray.set(collapse_id, request);
+  },
+});
 
-export const setNotificationHandler = jest.fn();
+// Like the system, it outlives a run of the app.
+export const system: any = ((globalThis as any).notifications ??=
+  createSystem());
+
+export const setNotificationHandler = (handler: object) =>
+  (system.handler = handler);
+export const addNotificationReceivedListener = (receiver: object) =>
+  system.receivers.add(receiver);
+export async function getDevicePushTokenAsync() {
+  system.takesPushes = true;
+  return {type: 'ios', data: 'device-token'};
+}
+export const unregisterForNotificationsAsync = async () =>
+  (system.takesPushes = false);
 export const cancelAllScheduledNotificationsAsync = jest.fn(async () =>
   system.scheduled.clear(),
 );

@@ -50,14 +50,27 @@ jest.mock('expo-calendar/legacy', () => ({
 jest.mock('expo-location', () => require('./location'));
 jest.mock('expo-task-manager', () => require('./location'));
 jest.mock('react-native-maps', () => require('./maps'));
-jest.mock('react-native-webrtc', () => ({
-  registerGlobals: jest.fn(),
-  RTCView: 'RTCView',
-}));
+jest.mock('react-native-webrtc', () => require('./webrtc'));
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
   startRingback: jest.fn(),
   stopRingback: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
+  setMicrophoneMute: jest.fn(),
+}));
+jest.mock('react-native-callkeep', () => {
+  require('./callModules').installCallModules();
+  return jest.requireActual('react-native-callkeep');
+});
+jest.mock('react-native-voip-push-notification', () => {
+  require('./callModules').installCallModules();
+  return jest.requireActual('react-native-voip-push-notification');
+});
+jest.mock('expo-battery', () => ({
+  isBatteryOptimizationEnabledAsync: jest.fn(async () => false),
+}));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: {REQUEST_IGNORE_BATTERY_OPTIMIZATIONS: 'lift battery limit'},
+  startActivityAsync: jest.fn(async () => ({})),
 }));

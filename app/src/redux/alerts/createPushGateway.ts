@@ -1,12 +1,15 @@
 import {type ServerFrame, countsAsUnread} from '@staffroom/protocol';
 import type {Alert, AlertCategory, Notifier} from 'src/device/alert';
-import type {KeyValueStorage} from 'src/socket/ports';
+import type {FrameSource} from 'src/socket/engine';
+import type {Ports} from 'src/socket/ports';
 import {createTurns} from 'src/socket/storage';
 
 import type {Live, LiveStore} from '../live/createLive';
 import {awaitsItsChat, isDealtWith} from './chatAlerts';
 import {type News, decideAlerts, idOf} from './decide';
 import {claim, wipeLedgers} from './ledger';
+import {recoverMissedNews} from './missedNews';
+import type {RelayLink} from './relayLink';
 
 type Listener = (alert: Alert) => void;
 
@@ -21,9 +24,10 @@ export interface PushGateway {
   present(alert: Alert): Promise<void>;
 }
 
-interface AlertPorts {
+interface AlertPorts extends Pick<Ports, 'api' | 'storage'> {
   notifier: Notifier;
-  storage: KeyValueStorage;
+  /** On an iPhone. */
+  relay?: RelayLink;
   isInFront: () => boolean;
   isOn: (category: AlertCategory) => boolean;
 }
@@ -32,12 +36,12 @@ interface AlertPorts {
 export function createPushGateway(
   store: LiveStore,
   live: Pick<Live, 'onFrame'>,
-  {notifier, storage, isInFront, isOn}: AlertPorts,
+  {api, notifier, storage, relay, isInFront, isOn}: AlertPorts,
 ): PushGateway {
   const messageListeners = new Set<Listener>();
   const tapListeners = new Set<Listener>();
   const inTurn = createTurns();
-  const waiting = new Map<number, News>();
+  const waiting = new Map<number, News & {source: FrameSource}>();
   const shown = new Map<string, Alert>();
   let userId = store.getState().auth.user?.id;
   let unheardTap: Alert | undefined;
@@ -66,9 +70,16 @@ export function createPushGateway(
   async function raise() {
     isRaiseQueued = false;
     const owner = userId;
-    const news = ripeNews();
     if (!owner) return;
-    news.forEach(item => waiting.delete(idOf(item)));
+    const isRelayed = await relay?.isRelayed(owner);
+    if (userId !== owner) return;
+    const ripe = ripeNews();
+    ripe.forEach(item => waiting.delete(idOf(item)));
+    // The relay has told, or will tell, of all but what an open app hears at once.
+    const news = ripe.filter(
+      ({source}) => !isRelayed || (source === 'live' && isInFront()),
+    );
+    if (news.length < ripe.length) clearOthers(owner);
     const fresh = await claim(storage, owner, news.map(idOf));
     const inFront = isInFront();
     const alerts = decideAlerts(
@@ -88,13 +99,13 @@ export function createPushGateway(
     queue(() => notifier.alone(raise));
   }
 
-  function hear(frame: ServerFrame) {
+  function hear(frame: ServerFrame, source: FrameSource) {
     if (
       frame.type === 'notification' ||
       (frame.type === 'message.new' &&
         countsAsUnread(frame.message, userId ?? ''))
     ) {
-      waiting.set(idOf(frame), frame);
+      waiting.set(idOf(frame), {...frame, source});
       raiseWhenRipe();
     }
   }
@@ -142,6 +153,16 @@ export function createPushGateway(
   clearOthers(userId);
   store.subscribe(followStore);
   live.onFrame(hear);
+  recoverMissedNews(store, {api, storage}, frames =>
+    frames.forEach(frame => hear(frame, 'catchUp')),
+  );
+  notifier.onPush((alert, newsId) =>
+    queue(async () => {
+      if (alert.userId !== userId) return;
+      const fresh = await claim(storage, alert.userId, [newsId]);
+      if (fresh.size > 0) await present(alert);
+    }),
+  );
   notifier.onTap(alert => {
     if (alert.userId !== userId) return;
     if (tapListeners.size === 0) unheardTap = alert;
@@ -152,8 +173,8 @@ export function createPushGateway(
     present,
     async register() {
       await notifier.askPermission();
-      // The server reaches this gateway over its user's socket, so that is all there is to name.
-      return `socket:${userId ?? ''}`;
+      // Any other device is reached over its user's socket, so that is all there is to name.
+      return (await relay?.register()) ?? `socket:${userId ?? ''}`;
     },
     onMessage(listener) {
       messageListeners.add(listener);

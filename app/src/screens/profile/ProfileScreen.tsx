@@ -9,6 +9,7 @@ import type {ScreenProps} from 'src/navigation/types';
 
 import {AlertSwitches} from './components/AlertSwitches';
 import {AlertsRow} from './components/AlertsRow';
+import {ClosedAppRows} from './components/ClosedAppRows';
 import {PhotoRows} from './components/PhotoRows';
 import {SectionTitle} from './components/SectionTitle';
 import {useSignOut} from './hooks/useSignOut';
@@ -57,6 +58,7 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>) {
         )}
         <SectionTitle>Notifications</SectionTitle>
         <AlertsRow />
+        <ClosedAppRows />
         <AlertSwitches />
         <SectionTitle>Account</SectionTitle>
         <ListRow danger icon="logout" title="Sign out" onPress={askToSignOut} />

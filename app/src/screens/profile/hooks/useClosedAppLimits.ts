@@ -1,0 +1,24 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {callScreen} from 'src/device/callScreen';
+import {watchForeground} from 'src/device/foreground';
+import {standby} from 'src/device/standby';
+
+/** What Android holds back from a closed app. Looks again when the person is back from the settings. */
+export function useClosedAppLimits() {
+  const [isBatteryLimited, setIsBatteryLimited] = useState(false);
+  const [canRing, setCanRing] = useState(true);
+
+  useFocusEffect(
+    useCallback(() => {
+      function look() {
+        void standby.isBatteryLimited().then(setIsBatteryLimited);
+        void callScreen.isAvailable().then(setCanRing);
+      }
+      look();
+      return watchForeground(look);
+    }, []),
+  );
+
+  return {isBatteryLimited, canRing};
+}
