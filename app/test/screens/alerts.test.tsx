@@ -6,6 +6,8 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {isBatteryOptimizationEnabledAsync} from 'expo-battery';
+import {startActivityAsync} from 'expo-intent-launcher';
 import {AppState, Linking} from 'react-native';
 import {apiClient} from 'src/apis/client';
 import {notifier} from 'src/device/notifier';
@@ -41,7 +43,7 @@ async function post(path: string, body: object, token?: string | null) {
   return data;
 }
 
-test('a phone asks, shows a task on its channel, opens it from a tap that came before any screen, and clears at sign-out', async () => {
+test('a phone asks, shows a task on its channel, opens it from a tap that came before any screen, says in Profile what holds alerts back, and clears at sign-out', async () => {
   const app = render(<App />);
   await type('Server address', server.url);
   await press(/Continue/);
@@ -91,9 +93,13 @@ test('a phone asks, shows a task on its channel, opens it from a tap that came b
 
   system.permission = {status: 'denied', granted: false, canAskAgain: false};
   const openSettings = jest.spyOn(Linking, 'openSettings');
+  jest.mocked(isBatteryOptimizationEnabledAsync).mockResolvedValue(true);
   navigationRef.navigate('Profile');
   await press(/Alerts are off/);
   expect(openSettings).toHaveBeenCalled();
+  await screen.findByText(/through your company’s push relay/);
+  await press(/Alerts may come late/);
+  expect(startActivityAsync).toHaveBeenCalled();
 
   cancelAllScheduledNotificationsAsync.mockClear();
   await press(/Sign out$/);
