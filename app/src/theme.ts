@@ -1,5 +1,5 @@
 import type {TextStyle, ViewStyle} from 'react-native';
-import {MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {DefaultTheme} from 'react-native-paper';
 
 export const colors = {
   white: '#FFFFFF',
@@ -145,7 +145,6 @@ export const sizes = {
   badge: 22,
   dot: 10,
   bar: {height: 8, label: 56, figure: 40},
-  spinner: 42,
   sheetHandle: {width: 50, height: 5},
   codeBox: {width: 44, height: 50, gap: 7},
   photo: {
@@ -215,10 +214,10 @@ export const column = {
   alignSelf: 'center',
 } as const satisfies ViewStyle;
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export const paperTheme = {
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     background: colors.background,
     surface: colors.white,

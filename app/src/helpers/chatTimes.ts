@@ -1,8 +1,17 @@
 import {differenceInCalendarDays, isSameDay, isSameYear} from 'date-fns';
 
-// Made for each call, since a kept formatter would stay in the time zone that the phone has left.
-const format = (at: string, options: Intl.DateTimeFormatOptions) =>
-  new Date(at).toLocaleString(undefined, options);
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+// Making a formatter costs more than drawing a bubble. A kept one stays in its time zone, so the
+// key has the offset, for a phone that travels.
+function format(at: string, options: Intl.DateTimeFormatOptions) {
+  const date = new Date(at);
+  const key = JSON.stringify([options, date.getTimezoneOffset()]);
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(undefined, options);
+  formatters.set(key, formatter);
+  return formatter.format(date);
+}
 
 export const clockTime = (at: string) => format(at, {timeStyle: 'short'});
 

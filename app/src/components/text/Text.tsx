@@ -1,4 +1,4 @@
-import {Text as NativeText, type TextProps} from 'react-native';
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {type ColorName, type TextVariant, colors, typography} from 'src/theme';
 
 type Props = TextProps & {
@@ -17,12 +17,21 @@ export function Text({
   return (
     <NativeText
       style={[
-        typography[variant],
-        {color: colors[color]},
-        centered && {textAlign: 'center'},
+        variants[variant],
+        inks[color],
+        centered && styles.centered,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+// Registered styles become classes in a browser, where inline ones are worked out at every draw.
+const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);
+const styles = StyleSheet.create({centered: {textAlign: 'center'}});

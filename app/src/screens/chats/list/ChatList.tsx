@@ -1,4 +1,4 @@
-import {useScrollToTop} from '@react-navigation/native';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -14,7 +14,12 @@ import {ChatRow} from './ChatRow';
 
 export function ChatList() {
   const navigation = useAppNavigation();
-  const chats = useAppSelector(selectChats);
+  const isFocused = useIsFocused();
+  // Beneath an open chat, the list would be drawn again at each keystroke of its draft.
+  const chats = useAppSelector(
+    selectChats,
+    (shown, next) => !isFocused || shown === next,
+  );
   const syncState = useSyncState();
   const list = useRef<FlashListRef<ChatSummary>>(null);
   useScrollToTop(list);

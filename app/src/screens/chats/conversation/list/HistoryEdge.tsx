@@ -12,8 +12,11 @@ export function HistoryEdge({
   isOffline,
   hasFailed,
   retry,
-}: History) {
-  if (!hasMore) return <View style={styles.edge} />;
+  isNear = true,
+}: History & {isNear?: boolean}) {
+  // Out of sight, a spinner would still keep the screen drawing.
+  if (!hasMore || (!isNear && !isOffline && !hasFailed))
+    return <View style={styles.edge} />;
   if (!isOffline && !hasFailed) {
     return (
       <View style={styles.edge}>

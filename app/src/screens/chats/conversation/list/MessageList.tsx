@@ -101,7 +101,9 @@ export function MessageList({entries: held, place}: Props) {
           />
         )}
         initialScrollIndex={start.index}
-        ListHeaderComponent={<HistoryEdge {...older} />}
+        ListHeaderComponent={
+          <HistoryEdge {...older} isNear={shown?.isNearStart === true} />
+        }
         ListFooterComponent={newer.hasMore ? <HistoryEdge {...newer} /> : null}
         maintainVisibleContentPosition={
           newer.hasMore ? KEEP_STILL : FOLLOW_THE_LATEST

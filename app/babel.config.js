@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves out the parts of Paper that are not imported.
+  env: {production: {plugins: ['react-native-paper/babel']}},
+};
