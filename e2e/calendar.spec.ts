@@ -92,7 +92,7 @@ test('answering Going raises the count on every screen, and the reminder fires o
   expect(await reminded()).toEqual([]);
   await page.clock.runFor(1000);
   await expect(banner(page)).toContainText('Reminder: Briefing');
-  await expect(banner(page)).toContainText('Today, 10:00 AM · Staff room');
+  await expect(banner(page)).toContainText('Today, 10:00 · Staff room');
   await page.clock.resume();
   await banner(page).getByRole('link').click();
   await expect(radio(page, 'Going')).toBeChecked();
@@ -126,7 +126,7 @@ test('a moved event reminds at its new time, and a cancelled or declined one not
   await expect(card(page, 'Declined')).toContainText('Not going');
   await mia.api('PATCH', `/events/${moved.id}`, {startAt: iso('12T14:00')});
   await mia.api('DELETE', `/events/${cancelled.id}`);
-  await expect(card(page, 'Moved')).toContainText('2:00 PM');
+  await expect(card(page, 'Moved')).toContainText('14:00');
   await expect(card(page, 'Dropped')).toBeHidden();
 
   for (const time of ['12T09:45', '12T10:45', '12T11:45']) {
@@ -180,7 +180,7 @@ test('an overnight shift shows on both of the phone’s days, also offline', asy
   for (const date of [14, 15]) {
     await expect(day(page, date)).toHaveAccessibleName(/shift$/);
     await day(page, date).click();
-    await expect(card(page, 'Night')).toContainText(/10:00 PM – .*6:00 AM/);
+    await expect(card(page, 'Night')).toContainText(/22:00 – .*0?6:00/);
   }
   await day(page, 16).click();
   await expect(page.getByText('Nothing on this day')).toBeVisible();
@@ -223,7 +223,7 @@ test('a manager plans, changes and cancels a shift, and an invitee follows the a
   await banner(invitee).getByRole('link').click();
   await expect(invitee.getByRole('heading', {name: 'Opening'})).toBeVisible();
   await expect(button(invitee, 'Edit event')).toBeHidden();
-  await expect(page.getByText(/10:00 AM – 6:00 PM/)).toBeVisible();
+  await expect(page.getByText(/10:00 – 18:00/)).toBeVisible();
 
   await button(page, 'Cancel event').click();
   await expect(page.getByText('Cancel this event?')).toBeVisible();

@@ -91,7 +91,7 @@ test('several people get one task each, once, through a failed upload and a lost
   await expect(button(page, 'Remove photo 1')).toBeVisible();
   await choice(page, 'Weekly').click();
   await expect(
-    page.getByText(/a task is due every \w+day at 5:00 PM/),
+    page.getByText(/a task is due every \w+day at 17:00/),
   ).toBeVisible();
 
   cut();

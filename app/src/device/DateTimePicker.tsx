@@ -3,6 +3,7 @@ import NativePicker, {
 } from '@react-native-community/datetimepicker';
 import {format} from 'date-fns';
 import {Platform, Pressable, StyleSheet, Text} from 'react-native';
+import {clockTime} from 'src/helpers/clockTime';
 import {colors, opacities, sizes, typography} from 'src/theme';
 
 export type DateTimePickerProps = {
@@ -51,7 +52,7 @@ export function DateTimePicker({
     });
   };
   const shown = value
-    ? format(value, 'EEE d MMM yyyy, p')
+    ? `${format(value, 'EEE d MMM yyyy')}, ${clockTime(value)}`
     : 'Choose a date and time';
   return (
     <Pressable

@@ -1,6 +1,7 @@
 import type {CalendarEvent, EventType, RsvpAnswer} from '@staffroom/protocol';
-import {format, isSameDay} from 'date-fns';
+import {isSameDay} from 'date-fns';
 import type {IconName} from 'src/components/text/Icon';
+import {clockTime} from 'src/helpers/clockTime';
 import {momentLabel} from 'src/helpers/momentLabel';
 import type {Tone} from 'src/theme';
 
@@ -21,15 +22,13 @@ export const ANSWER_LOOKS: Record<RsvpAnswer, Look> = {
 
 export const REMINDER_LABELS = {15: '15 min', 60: '1 hour', 1440: '1 day'};
 
-/** "Today, 9:00 AM – 5:00 PM". Under the heading of a `day`, that day goes without saying. */
+/** "Today, 09:00 – 17:00". Under the heading of a `day`, that day goes without saying. */
 export function timesLabel(
   {startAt, endAt}: CalendarEvent,
   now: number,
   day?: Date,
 ) {
   const label = (time: string, known?: Date | string) =>
-    known && isSameDay(time, known)
-      ? format(time, 'p')
-      : momentLabel(time, now);
+    known && isSameDay(time, known) ? clockTime(time) : momentLabel(time, now);
   return `${label(startAt, day)} – ${label(endAt, day ?? startAt)}`;
 }

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
-import {clockTime} from 'src/helpers/chatTimes';
+import {clockTime} from 'src/helpers/clockTime';
 import {colors, radii, spacing} from 'src/theme';
 
 import {type CallLineData, markOfCall} from './markOfCall';

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Photo} from 'src/components/photos/Photo';
-import {clockTime, dayLabel} from 'src/helpers/chatTimes';
+import {dayLabel} from 'src/helpers/chatTimes';
+import {clockTime} from 'src/helpers/clockTime';
 import {usePerson} from 'src/hooks/people/usePerson';
 import {usePhotoViewer} from 'src/hooks/photos/usePhotoViewer';
 import {useAppSelector} from 'src/redux/hooks';

@@ -2,6 +2,7 @@ import {REPEAT_RHYTHMS, type RepeatRhythm} from '@staffroom/protocol';
 import {format, getDate} from 'date-fns';
 import {type Option, PillRow} from 'src/components/buttons/PillRow';
 import {Field} from 'src/components/inputs/Field';
+import {clockTime} from 'src/helpers/clockTime';
 
 import {RHYTHM_LOOKS, optionsOf} from '../labels';
 
@@ -42,5 +43,5 @@ function explain(rhythm: RepeatRhythm, dueAt: string) {
     weekly: `every ${format(dueAt, 'EEEE')}`,
     monthly: `on the ${format(dueAt, 'do')} of every month${orLast}`,
   }[rhythm];
-  return `After this one, a task is due ${days} at ${format(dueAt, 'p')}. Each appears when the one before falls due, done or not, until you stop the repeat.`;
+  return `After this one, a task is due ${days} at ${clockTime(dueAt)}. Each appears when the one before falls due, done or not, until you stop the repeat.`;
 }

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'src/components/text/Text';
-import {clockTime} from 'src/helpers/chatTimes';
+import {clockTime} from 'src/helpers/clockTime';
 import {useAppSelector} from 'src/redux/hooks';
 import type {ChatEntry} from 'src/redux/live/chatSelectors';
 import {selectTick} from 'src/redux/live/receipts';
