@@ -58,6 +58,27 @@ test('a manager awards 10 points, the monthly leaderboard puts the colleague at 
   ).rejects.toThrow('You cannot award points to yourself');
 });
 
+test('the alert of an award opens My points, and that of the month the card', async ({
+  company,
+  openWindow,
+}) => {
+  const {mia, ana} = await hire(company);
+  const {page} = await openWindow(ana);
+  const alert = page.getByRole('status', {name: 'New alert'}).getByRole('link');
+
+  await mia.api('POST', '/points', {
+    toUserId: ana.id,
+    points: 5,
+    reason: 'Fixed the gate',
+  });
+  await alert.click();
+  await expect(shown(page, '+5 points')).toBeVisible();
+
+  await company.admin.api('PUT', '/employee-of-month', {userId: ana.id});
+  await alert.filter({hasText: 'employee of the month'}).click();
+  await expect(place(page, '1, Ana Costa (you), 5 points')).toBeVisible();
+});
+
 test('points are typed in any digits or stepped, and an award that fails is kept to try again', async ({
   company,
   openWindow,

@@ -29,10 +29,10 @@ function isAnnouncementOpen(id: string) {
 const isOnTab = (tab: TabName) =>
   String(navigationRef.getCurrentRoute()?.name) === tab;
 
-/** A record with no screen of its own is shown on its category's tab. */
-const TARGETS: Partial<
-  Record<NonNullable<Alert['target']>['kind'], Destination>
-> = {
+/** The employee of the month is named by its month, and an award by an id. */
+const MONTH = /^\d{4}-\d{2}$/;
+
+const TARGETS: Record<NonNullable<Alert['target']>['kind'], Destination> = {
   task: {
     isShowing: isTaskOpen,
     open(taskId) {
@@ -54,6 +54,17 @@ const TARGETS: Partial<
       );
     },
   },
+  recognition: {
+    isShowing: () => false,
+    open(id) {
+      const view = MONTH.test(id) ? 'leaderboard' : 'mine';
+      navigationRef.navigate(
+        'Tabs',
+        {screen: 'Recognition', params: {view}},
+        {pop: true},
+      );
+    },
+  },
   chat: {
     isShowing: id => isOnTab('Chats') || isChatOpen(id),
     open(conversationId) {
@@ -72,8 +83,7 @@ const LISTS: Record<Exclude<AlertCategory, 'announcements'>, TabName> = {
 };
 
 export function openAlert({target, category}: Alert) {
-  const destination = target && TARGETS[target.kind];
-  if (destination) destination.open(target.id);
+  if (target) TARGETS[target.kind].open(target.id);
   else if (category === 'announcements')
     navigationRef.navigate('Announcements');
   else navigationRef.navigate('Tabs', {screen: LISTS[category]}, {pop: true});
@@ -81,5 +91,5 @@ export function openAlert({target, category}: Alert) {
 
 export function isAlertOnScreen({target, category}: Alert) {
   if (!target) return category !== 'announcements' && isOnTab(LISTS[category]);
-  return TARGETS[target.kind]?.isShowing(target.id) ?? false;
+  return TARGETS[target.kind].isShowing(target.id);
 }

@@ -5,9 +5,10 @@ import type {ComponentType, FunctionComponent} from 'react';
 
 export type TabName = 'Home' | 'Chats' | 'Tasks' | 'Calendar' | 'Recognition';
 
-export type TabParams = Record<Exclude<TabName, 'Tasks'>, undefined> & {
+export type TabParams = Record<'Home' | 'Chats' | 'Calendar', undefined> & {
   /** Without a view it stays as it was left. */
   Tasks: {view: 'mine'} | undefined;
+  Recognition: {view: 'leaderboard' | 'mine'} | undefined;
 };
 
 /** Each feature's `routes.tsx` adds its pushed screens here, by declaration merging. */

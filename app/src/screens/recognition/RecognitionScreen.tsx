@@ -1,9 +1,15 @@
+import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
+import {
+  type RouteProp,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import {hasRole} from '@staffroom/protocol';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FloatingButton} from 'src/components/buttons/FloatingButton';
 import {SubTabs} from 'src/components/tabs/SubTabs';
 import {useMe} from 'src/hooks/account/useMe';
+import type {TabParams} from 'src/navigation/types';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 
 import {Leaderboard} from './components/Leaderboard';
@@ -11,17 +17,23 @@ import {PointsHistory} from './components/PointsHistory';
 
 const VIEWS = [
   {value: 'leaderboard', label: 'Leaderboard'},
-  {value: 'history', label: 'My points'},
+  {value: 'mine', label: 'My points'},
 ] as const;
 
 export function RecognitionScreen() {
   const navigation = useAppNavigation();
   const canAward = hasRole(useMe(), 'manager');
-  const [view, setView] =
-    useState<(typeof VIEWS)[number]['value']>('leaderboard');
+  const tab =
+    useNavigation<BottomTabNavigationProp<TabParams, 'Recognition'>>();
+  const {params} = useRoute<RouteProp<TabParams, 'Recognition'>>();
+  const view = params?.view === 'mine' ? 'mine' : 'leaderboard';
   return (
     <View style={styles.screen}>
-      <SubTabs options={VIEWS} value={view} onChange={setView} />
+      <SubTabs
+        options={VIEWS}
+        value={view}
+        onChange={next => tab.setParams({view: next})}
+      />
       {view === 'leaderboard' ? (
         <Leaderboard canAward={canAward} />
       ) : (
