@@ -82,6 +82,34 @@ test('a manager posts a pinned announcement, all staff see it on Home, and unpin
   await expect(pinnedCards(phone)).toHaveText([/Fire drill/]);
 });
 
+test('the author corrects an announcement, which stays pinned, and another manager cannot', async ({
+  company,
+  openWindow,
+}) => {
+  const {mia} = await hire(company);
+  const {id} = await post(mia, 'Fire dril');
+  const {page: other} = await openWindow(
+    await company.invite('Ben Okoro', {role: 'manager'}),
+  );
+  await other.goto(`/app/announcements/${id}`);
+  await expect(button(other, 'Unpin')).toBeVisible();
+  await expect(button(other, 'Edit announcement')).toBeHidden();
+
+  const {page} = await openWindow(mia);
+  await page.goto(`/app/announcements/${id}`);
+  await button(page, 'Edit announcement').click();
+  await expect(field(page, 'Message')).toHaveValue('All about fire dril.');
+  await field(page, 'Title').fill('Fire drill at noon');
+  await button(page, 'Save changes').click();
+
+  for (const each of [page, other]) {
+    await expect(
+      each.getByRole('heading', {name: 'Fire drill at noon'}),
+    ).toBeVisible();
+    await expect(button(each, 'Unpin')).toBeVisible();
+  }
+});
+
 test('with more than three pinned, Home shows the newest three and the list shows all', async ({
   company,
   openWindow,

@@ -44,12 +44,12 @@ export const announcementsApi = api.injectEndpoints({
         call(announcementEndpoints.publish, {body: input}, key),
       invalidatesTags: afterChange,
     }),
-    pinAnnouncement: build.mutation<
+    changeAnnouncement: build.mutation<
       Announcement,
-      {id: string; pinned: boolean}
+      {id: string} & Partial<AnnouncementInput>
     >({
-      query: ({id, pinned}) =>
-        call(announcementEndpoints.change, {params: {id}, body: {pinned}}),
+      query: ({id, ...body}) =>
+        call(announcementEndpoints.change, {params: {id}, body}),
       invalidatesTags: afterChange,
     }),
   }),

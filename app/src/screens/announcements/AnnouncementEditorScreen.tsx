@@ -1,79 +1,15 @@
-import {LIMITS} from '@staffroom/protocol';
-import {useController} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
-import {Button} from 'src/components/buttons/Button';
-import {Banner} from 'src/components/feedback/Banner';
-import {FormTextField} from 'src/components/inputs/FormTextField';
-import {FormScreen} from 'src/components/layout/FormScreen';
-import {ScreenHeader} from 'src/components/layout/ScreenHeader';
-import {SwitchRow} from 'src/components/lists/SwitchRow';
-import {PhotosField} from 'src/components/photos/PhotosField';
-import {useToast} from 'src/contexts/ToastContext';
 import type {ScreenProps} from 'src/navigation/types';
-import {PINNED_ON_HOME} from 'src/redux/announcementsApi';
-import {sizes} from 'src/theme';
 
-import {useAnnouncementForm} from './useAnnouncementForm';
+import {AnnouncementEditor} from './AnnouncementEditor';
+import {MissingAnnouncement} from './MissingAnnouncement';
+import {useAnnouncement} from './useAnnouncement';
 
-export function AnnouncementEditorScreen({
-  navigation,
-}: ScreenProps<'AnnouncementEditor'>) {
-  const toast = useToast();
-  const {form, photos, submit} = useAnnouncementForm(({id}) => {
-    toast.show('Published to all staff');
-    navigation.replace('Announcement', {announcementId: id});
-  });
-  const {control} = form;
-  const {errors, isSubmitting, submitCount} = form.formState;
-  const {field: pinned} = useController({control, name: 'pinned'});
-  const problem = errors.root?.message;
+export const NewAnnouncementScreen = () => <AnnouncementEditor />;
 
-  return (
-    <FormScreen
-      attempts={submitCount}
-      header={
-        <ScreenHeader
-          title="New announcement"
-          subtitle="Publishing notifies all staff"
-          onBack={() => navigation.goBack()}
-        />
-      }
-      footer={
-        <>
-          {!!problem && <Banner inset tone="danger" message={problem} />}
-          <Button
-            label="Publish"
-            loading={isSubmitting || photos.isPreparing}
-            onPress={submit}
-          />
-        </>
-      }>
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        limit={LIMITS.announcementTitle}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('body')}
-      />
-      <FormTextField
-        control={control}
-        name="body"
-        label="Message"
-        limit={LIMITS.announcementBody}
-        multiline
-        style={styles.body}
-      />
-      <SwitchRow
-        flush
-        title="Pin to Home"
-        subtitle={`Everyone’s Home shows the newest ${PINNED_ON_HOME} that are pinned.`}
-        value={!!pinned.value}
-        onChange={pinned.onChange}
-      />
-      <PhotosField label="Image" optional photos={photos} />
-    </FormScreen>
-  );
+export function EditAnnouncementScreen({
+  route,
+}: ScreenProps<'EditAnnouncement'>) {
+  const {announcement, query} = useAnnouncement(route.params.announcementId);
+  if (!announcement) return <MissingAnnouncement query={query} />;
+  return <AnnouncementEditor original={announcement} />;
 }
-
-const styles = StyleSheet.create({body: {minHeight: sizes.fieldMultilineMax}});

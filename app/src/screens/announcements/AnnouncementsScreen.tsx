@@ -59,7 +59,7 @@ export function AnnouncementsScreen({
       {isManager && (
         <FloatingButton
           label="New announcement"
-          onPress={() => navigation.navigate('AnnouncementEditor')}
+          onPress={() => navigation.navigate('NewAnnouncement')}
         />
       )}
     </Screen>

@@ -21,7 +21,8 @@ export function Article({announcement}: Props) {
   const {title, body} = announcement;
   const photo = imageOf(announcement);
   return (
-    <ScrollView contentContainerStyle={styles.article}>
+    // A browser scrolls by keyboard only what can take the focus.
+    <ScrollView tabIndex={0} contentContainerStyle={styles.article}>
       <Text
         role="heading"
         variant="title"

@@ -16,7 +16,7 @@ type Props = {announcement: Announcement};
 export function PinFooter({announcement: {id, pinned}}: Props) {
   const dispatch = useAppDispatch();
   const [pin, {isLoading, error}] =
-    announcementsApi.usePinAnnouncementMutation();
+    announcementsApi.useChangeAnnouncementMutation();
 
   async function toggle() {
     const {data} = await pin({id, pinned: !pinned});

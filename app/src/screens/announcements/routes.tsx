@@ -1,13 +1,17 @@
 import type {FeatureRoutes} from 'src/navigation/types';
 
-import {AnnouncementEditorScreen} from './AnnouncementEditorScreen';
+import {
+  EditAnnouncementScreen,
+  NewAnnouncementScreen,
+} from './AnnouncementEditorScreen';
 import {AnnouncementScreen} from './AnnouncementScreen';
 import {AnnouncementsScreen} from './AnnouncementsScreen';
 
 declare module 'src/navigation/types' {
   interface ScreenParams {
     Announcements: undefined;
-    AnnouncementEditor: undefined;
+    NewAnnouncement: undefined;
+    EditAnnouncement: {announcementId: string};
     Announcement: {announcementId: string};
   }
 }
@@ -19,11 +23,17 @@ export const announcementsRoutes: FeatureRoutes = {
       title: 'Announcements',
       component: AnnouncementsScreen,
     },
-    AnnouncementEditor: {
+    NewAnnouncement: {
       path: 'announcements/new',
       title: 'New announcement',
       leastRole: 'manager',
-      component: AnnouncementEditorScreen,
+      component: NewAnnouncementScreen,
+    },
+    EditAnnouncement: {
+      path: 'announcements/:announcementId/edit',
+      title: 'Edit announcement',
+      leastRole: 'manager',
+      component: EditAnnouncementScreen,
     },
     Announcement: {
       path: 'announcements/:announcementId',

@@ -4,35 +4,50 @@ import {useForm} from 'react-hook-form';
 import {ApiError, failureOf} from 'src/apis/ApiError';
 import {problemLabel} from 'src/helpers/problemLabel';
 import {useSubmit} from 'src/hooks/forms/useSubmit';
-import {useFormPhotos} from 'src/hooks/photos/useFormPhotos';
+import {savedPhoto, useFormPhotos} from 'src/hooks/photos/useFormPhotos';
 import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
 import {useLeaveGuard} from 'src/hooks/ui/useLeaveGuard';
 import {announcementsApi, storeAnnouncement} from 'src/redux/announcementsApi';
 import {useAppDispatch} from 'src/redux/hooks';
 
+/** Corrects `original`, or without one publishes a new announcement. */
 export function useAnnouncementForm(
-  onPublished: (announcement: Announcement) => void,
+  original: Announcement | undefined,
+  onSaved: (announcement: Announcement) => void,
 ) {
   const dispatch = useAppDispatch();
   const withKey = useIdempotencyKey();
   const [publish] = announcementsApi.usePublishAnnouncementMutation();
+  const [change] = announcementsApi.useChangeAnnouncementMutation();
   const form = useForm({
     resolver: zodResolver(announcementInputSchema),
-    defaultValues: {title: '', body: '', pinned: false},
+    defaultValues: {
+      title: original?.title ?? '',
+      body: original?.body ?? '',
+      pinned: false,
+    },
   });
-  const photos = useFormPhotos({place: 'announcementEditor', max: 1});
+  const photos = useFormPhotos({
+    place: 'announcementEditor',
+    max: 1,
+    initial: original?.imageKey ? [savedPhoto(original.imageKey)] : [],
+  });
   const markSaved = useLeaveGuard(form.formState.isDirty || photos.isDirty);
 
-  const submit = useSubmit(form, async values => {
+  const submit = useSubmit(form, async ({pinned, ...words}) => {
     try {
       const [imageKey] = await photos.uploadAll();
-      const input = {...values, imageKey};
-      const published = await withKey(input, key =>
-        publish({input, key}).unwrap(),
-      );
-      dispatch(storeAnnouncement(published));
+      const input = {...words, pinned, imageKey};
+      const saved = await (original
+        ? change({
+            id: original.id,
+            ...words,
+            imageKey: imageKey ?? null,
+          }).unwrap()
+        : withKey(input, key => publish({input, key}).unwrap()));
+      dispatch(storeAnnouncement(saved));
       markSaved();
-      onPublished(published);
+      onSaved(saved);
     } catch (error) {
       throw new ApiError({...failureOf(error), message: problemLabel(error)});
     }

@@ -1,0 +1,31 @@
+import type {ComponentProps} from 'react';
+import {failureOf} from 'src/apis/ApiError';
+import {Screen} from 'src/components/layout/Screen';
+import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {ReadState} from 'src/components/lists/ReadState';
+import {useAppNavigation} from 'src/navigation/useAppNavigation';
+
+type Props = Pick<ComponentProps<typeof ReadState>, 'query'>;
+
+/** The screen while an announcement is loading, has failed to load, or does not exist. */
+export function MissingAnnouncement({query}: Props) {
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title="Announcement" onBack={() => navigation.goBack()} />
+      <ReadState
+        query={query}
+        isKnown={!!query.error && failureOf(query.error).code === 'not_found'}
+        empty={{
+          icon: 'bullhorn-outline',
+          title: 'No such announcement',
+          message: 'The link may be incomplete.',
+          action: {
+            label: 'See all announcements',
+            onPress: () => navigation.replace('Announcements'),
+          },
+        }}
+      />
+    </Screen>
+  );
+}
