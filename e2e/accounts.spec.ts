@@ -97,6 +97,25 @@ test('a wrong code can be followed by a new one, pasted with its spaces', async 
   await expectSignedIn(page);
 });
 
+test('a link still waits after the sign-in page is reloaded', async ({
+  company,
+  openWindow,
+}) => {
+  const {email} = await company.invite('Mia Chen');
+  const {page} = await openWindow();
+  await page.goto('/app/recognition?view=mine');
+  await expect(page).toHaveURL(/sign-in/);
+  await page.reload();
+
+  await enterCode(
+    page,
+    await company.mailedCode(email, () => askForCode(page, email)),
+  );
+  await expect(
+    page.getByRole('tab', {name: 'My points', selected: true}),
+  ).toBeVisible();
+});
+
 test('a change of role, a lost phone and deactivation each reach an open window', async ({
   company,
   openWindow,

@@ -7,6 +7,18 @@ import {linkingFor} from './routes';
 
 const ORIGIN = /^(staffroom:\/\/|https?:\/\/[^/]+)/;
 
+const NAMES_A_SCREEN = /^\/?app\/[^?]/;
+
+const signedOutStateOf = (path: string) =>
+  getStateFromPath(path, linkingFor(null).config);
+
+/** The path of a link, or of the one that a sign-in address carries. */
+function destinationOf(url: string) {
+  const path = url.replace(ORIGIN, '');
+  const params = signedOutStateOf(path)?.routes.at(-1)?.params;
+  return params && 'next' in params ? String(params.next) : path;
+}
+
 /** The navigation container's props for links. One opened while signed out waits for the sign-in. */
 export function useLinks(user: User | null) {
   const isSignedIn = user !== null;
@@ -37,12 +49,16 @@ export function useLinks(user: User | null) {
     [user, isSpent],
   );
 
+  function stateFor(url: string) {
+    const next = destinationOf(url);
+    if (isSignedIn) return getStateFromPath(next, linking.config);
+    const mustWait = NAMES_A_SCREEN.test(next) && !signedOutStateOf(next);
+    return mustWait ? {routes: [{name: 'SignIn', params: {next}}]} : undefined;
+  }
+
   return {
     linking,
-    initialState:
-      isSignedIn && waitingUrl
-        ? getStateFromPath(waitingUrl.replace(ORIGIN, ''), linking.config)
-        : undefined,
+    initialState: waitingUrl ? stateFor(waitingUrl) : undefined,
     onReady() {
       if (isSignedIn) setWaitingUrl(null);
     },

@@ -5,7 +5,8 @@ import {SignInScreen} from './SignInScreen';
 
 declare module 'src/navigation/types' {
   interface ScreenParams {
-    SignIn: undefined;
+    /** `next` is the link that waits for the sign-in. It is in the address to outlast a reload. */
+    SignIn: {next?: string} | undefined;
     SetUp: {token?: string} | undefined;
   }
 }
