@@ -144,6 +144,33 @@ test('a change of role, a lost phone and deactivation each reach an open window'
   await signIn(mia.email);
 });
 
+test('a sign-out made offline ends the session on the server once the network is back', async ({
+  company,
+  openWindow,
+}) => {
+  const {page} = await openWindow(await company.invite('Mia Chen'));
+  const {accessToken} = await page.evaluate(() =>
+    JSON.parse(localStorage['staffroom.session']),
+  );
+  const headers = {authorization: `Bearer ${accessToken}`};
+  const status = async () =>
+    (await fetch(`${company.url}/me`, {headers})).status;
+
+  await page.context().setOffline(true);
+  await press(page, 'Profile');
+  await press(page, 'Sign out');
+  await expect(page.getByText('Sign out?')).toBeVisible();
+  const attempt = page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/auth/sign-out'),
+  );
+  await press(page, 'Sign out');
+  await attempt;
+  expect(await status()).toBe(200);
+
+  await page.context().setOffline(false);
+  await expect.poll(status).toBe(401);
+});
+
 test('signing out while offline leaves nothing of the person, in any tab', async ({
   company,
   openWindow,

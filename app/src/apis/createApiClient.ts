@@ -9,6 +9,7 @@ import type {TokenStore, Tokens} from 'src/device/tokenStore';
 
 import {ApiError, failureOf} from './ApiError';
 import {type RequestConfig, exchange} from './exchange';
+import {createFarewells} from './farewells';
 import {
   type HeldSession,
   createSessionKeeper,
@@ -40,6 +41,7 @@ export function createApiClient({
   onSignedOut,
 }: ApiClientOptions) {
   const sessions = createSessionKeeper(store);
+  const farewells = createFarewells();
   let lastRefresh: {from: string; result: Promise<Tokens>} | undefined;
 
   const sendPublic = <Data>(config: RequestConfig) =>
@@ -150,19 +152,9 @@ export function createApiClient({
 
   /** Forgets the tokens at once, then has the server revoke them if it can be reached. */
   async function endSession() {
+    const baseURL = serverUrl();
     const tokens = await sessions.end();
-    if (!tokens) return;
-    const {method, path: url} = authEndpoints.signOut;
-    const revoke = ({accessToken}: Tokens) =>
-      sendPublic({
-        method,
-        url,
-        headers: {Authorization: `Bearer ${accessToken}`},
-      });
-    const body = {refreshToken: tokens.refreshToken};
-    await revoke(tokens)
-      .catch(() => request(authEndpoints.refresh, {body}).then(revoke))
-      .catch(() => undefined);
+    if (tokens) await farewells.send({baseURL, tokens});
   }
 
   return {
@@ -173,6 +165,8 @@ export function createApiClient({
     accessToken: async () => (await tokensOf(sessions.current())).accessToken,
     startSession: sessions.start,
     endSession,
+    /** Tells the server of the sign-outs that could not reach it. */
+    finishSignOuts: farewells.retry,
   };
 }
 

@@ -6,6 +6,7 @@ import {calls} from './calls';
 import type {AppDispatch} from './store';
 
 export const signIn = (session: Session) => async (dispatch: AppDispatch) => {
+  void apiClient.finishSignOuts();
   await apiClient.startSession(session);
   dispatch(signedIn(session.user));
 };

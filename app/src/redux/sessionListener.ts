@@ -1,4 +1,5 @@
 import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
+import {apiClient} from 'src/apis/client';
 
 import {api} from './api';
 import {ownRecordChanged, sessionExpired, signedOut} from './authSlice';
@@ -14,6 +15,11 @@ sessionListener.startListening({
   effect(_, {dispatch}) {
     dispatch(api.util.resetApiState());
   },
+});
+
+sessionListener.startListening({
+  matcher: isAnyOf(api.internalActions.onOnline, api.internalActions.onFocus),
+  effect: () => apiClient.finishSignOuts(),
 });
 
 const selectOwnRecord = (state: State) =>
