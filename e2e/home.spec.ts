@@ -72,7 +72,7 @@ test('a manager posts a pinned announcement, all staff see it on Home, and unpin
   await button(desk, 'New announcement').click();
   await field(desk, 'Title').fill('Fire drill');
   await field(desk, 'Message').fill('Meet by the gate.');
-  await desk.getByRole('switch', {name: /Pin to Home/}).click();
+  await desk.getByRole('switch', {name: /Pin to Home/}).press('Space');
   await button(desk, 'Publish').click();
   await expect(pinnedCards(phone)).toHaveText([/Fire drill/]);
 

@@ -1,4 +1,6 @@
 import {
+  type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,6 +15,21 @@ type Props = Omit<PressableProps, 'style'> & {
   pressedStyle?: StyleProp<ViewStyle>;
 };
 
+/** A browser's Space key works these, but react-native-web lets it press only a button. */
+const WORKED_BY_SPACE: Props['role'][] = ['checkbox', 'radio', 'switch', 'tab'];
+
+function spaceKeyFor({role, disabled, onPress}: Props) {
+  if (Platform.OS !== 'web' || disabled || !WORKED_BY_SPACE.includes(role))
+    return;
+  return {
+    onKeyDown(event: GestureResponderEvent & {key: string; repeat: boolean}) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
+}
+
 export function Touchable({
   style,
   pressedStyle = styles.pressed,
@@ -22,6 +39,7 @@ export function Touchable({
     <Pressable
       role="button"
       style={({pressed}) => [styles.focusRing, style, pressed && pressedStyle]}
+      {...spaceKeyFor(rest)}
       {...rest}
     />
   );
