@@ -1,10 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {type AwardInput, LIMITS, awardInputSchema} from '@staffroom/protocol';
-import {Controller, useForm, useWatch} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {FormTextField} from 'src/components/inputs/FormTextField';
 import {SaveScreen} from 'src/components/layout/SaveScreen';
 import {useToast} from 'src/contexts/ToastContext';
 import {useMe} from 'src/hooks/account/useMe';
+import {useField} from 'src/hooks/forms/useField';
 import {usePerson} from 'src/hooks/people/usePerson';
 import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
 import {recognitionApi} from 'src/redux/recognitionApi';
@@ -30,6 +31,7 @@ export function AwardPointsScreen() {
     shouldFocusError: false,
   });
   const {control} = form;
+  const points = useField(control, 'points');
   const colleague = usePerson(useWatch({control, name: 'toUserId'}));
 
   async function save(award: AwardInput) {
@@ -47,17 +49,7 @@ export function AwardPointsScreen() {
         title="Award points to"
         excludedId={me.id}
       />
-      <Controller
-        control={control}
-        name="points"
-        render={({field, fieldState}) => (
-          <PointsField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <PointsField {...points} />
       <FormTextField
         control={control}
         name="reason"

@@ -6,9 +6,10 @@ import {SwitchRow} from 'src/components/lists/SwitchRow';
 const ROLE_OPTIONS = ROLES.map(value => ({value, label: ROLE_LABELS[value]}));
 
 const ROLE_HINTS: Record<Role, string> = {
-  employee: 'Chats, and works on tasks.',
-  manager: 'Also creates and assigns tasks.',
-  superAdmin: 'Also invites people and controls their access.',
+  employee: 'Chats, calls and works on tasks.',
+  manager: 'Also assigns tasks, plans events, posts news and awards points.',
+  superAdmin:
+    'Also invites people, controls their access and sees the live map.',
 };
 
 export type Standing = Pick<User, 'role' | 'isFieldStaff'>;
@@ -29,7 +30,7 @@ export function StandingFields({value, onChange}: Props) {
       <SwitchRow
         flush
         title="Field staff"
-        subtitle="Works away from the company’s sites"
+        subtitle="Can share their location while on shift"
         value={value.isFieldStaff}
         onChange={isFieldStaff => onChange({isFieldStaff})}
       />
