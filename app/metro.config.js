@@ -3,6 +3,7 @@ const {getDefaultConfig} = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so the start does not wait for every screen's.
+// Those that must run at the start are listed in index.ts.
 config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: true, inlineRequires: true},
 });
