@@ -14,5 +14,11 @@ export const socketUrl = (serverUrl: string, token: string) =>
 export function listenTo(socket: WebSocket, handlers: SocketHandlers): Socket {
   socket.onmessage = ({data}) => handlers.onMessage(String(data));
   socket.onclose = ({code}) => handlers.onClose(code);
-  return socket;
+  return {
+    // A socket that is closing has yet to say so. Its `close` will have the frame sent again.
+    send(text) {
+      if (socket.readyState === socket.OPEN) socket.send(text);
+    },
+    close: () => socket.close(),
+  };
 }
