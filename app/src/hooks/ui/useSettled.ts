@@ -4,7 +4,7 @@ const TYPING_PAUSE_MS = 250;
 
 /** The text as it stood at the last pause in typing. Clearing it counts at once. */
 export function useSettled(text: string) {
-  const [settled, setSettled] = useState(text);
+  const [settled, setSettled] = useState('');
   useEffect(() => {
     const timer = setTimeout(
       () => setSettled(text),

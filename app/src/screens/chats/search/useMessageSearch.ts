@@ -1,20 +1,15 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {failureOf} from 'src/apis/ApiError';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
+import {useSettled} from 'src/hooks/ui/useSettled';
 import {searchApi} from 'src/redux/searchApi';
-
-const TYPING_PAUSE_MS = 300;
 
 /** Asks the server once the typing pauses. Until it answers, the last hits stay. */
 export function useMessageSearch(query: string, conversationId?: string) {
   const isOffline = useIsOffline();
   const typed = query.trim();
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const q = useSettled(typed);
 
   const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} =
     searchApi.useMessagesInfiniteQuery(
