@@ -1,0 +1,128 @@
+// An update must lose nothing that an earlier release left on a phone. Never edit a recording.
+import {clientFrameSchema} from '@staffroom/protocol';
+import {waitFor} from '@testing-library/react-native';
+import {once} from 'node:events';
+import {type AddressInfo, createServer} from 'node:net';
+import {photoFiles} from 'src/device/photoFiles';
+import {tokenStore} from 'src/device/tokens';
+import {selectChats, selectEntries} from 'src/redux/live/chatSelectors';
+import {selectShift} from 'src/redux/location/locationSlice';
+import {selectPhotoDraft} from 'src/redux/photoDraftsSlice';
+import {startStore} from 'src/redux/startStore';
+import {selectTaskWork} from 'src/redux/taskWork/taskWorkSlice';
+import {tasksApi} from 'src/redux/tasksApi';
+import {frameFor} from 'src/socket/outboxItems';
+
+import recording from '../stored/0.1.0.json';
+import {lasting} from '../support/lastingStorage';
+import {disk} from '../support/photoModules';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('../support/lastingStorage').asyncStorage(),
+);
+jest.mock('react-native-keychain', () =>
+  require('../support/lastingStorage').keychain(),
+);
+jest.mock(
+  'expo-file-system',
+  () => require('../support/photoModules').fileSystem,
+);
+
+// It hangs up on everyone, so all that the app shows has come from the phone.
+const deadServer = createServer(socket => socket.destroy());
+afterAll(() => void deadServer.close());
+
+async function restorePhone() {
+  await once(deadServer.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${(deadServer.address() as AddressInfo).port}`;
+  for (const [key, value] of Object.entries(recording.storage))
+    lasting.disk.set(key, value.replaceAll(recording.serverUrl, url));
+  for (const [uri, content] of Object.entries(recording.files))
+    disk.set(uri, Buffer.from(content));
+  lasting.keychain = recording.keychain;
+  return url;
+}
+
+const contentOf = async ({id}: {id: string}) =>
+  String(disk.get((await photoFiles.locate(id))!));
+
+test('what release 0.1.0 left on a phone opens whole, with no connection', async () => {
+  const serverUrl = await restorePhone();
+  const store = startStore();
+  await waitFor(() => {
+    const {sync, outbox, drafts, location} = store.getState();
+    expect(sync.status).toBe('unreachable');
+    expect(outbox.items).not.toEqual([]);
+    expect(drafts.byChat).not.toEqual({});
+    expect(location.shift).not.toBeNull();
+  });
+  const state = store.getState();
+
+  expect(state.auth).toMatchObject({
+    status: 'signedIn',
+    serverUrl,
+    user: {displayName: 'Ben', isFieldStaff: true},
+  });
+  const userId = state.auth.user!.id;
+  expect(await tokenStore.read()).toMatchObject({
+    refreshToken: 'refresh',
+    user: {id: userId},
+  });
+  expect(selectShift(state)).toMatchObject({userId});
+
+  const [direct, lostGroup] = ['direct', 'group'].map(type =>
+    selectChats(state).find(chat => chat.conversation.type === type)!,
+  );
+  const {id: chatId, memberIds} = direct.conversation;
+  expect(memberIds.map(id => state.people[id]?.displayName).sort()).toEqual([
+    'Ana',
+    'Ben',
+  ]);
+  const entries = selectEntries(state, chatId);
+  const question = entries[2]!.id;
+  expect(entries).toMatchObject([
+    {text: 'On site at 10', isEdited: true},
+    {isDeleted: true},
+    {text: 'Is the boiler fixed?', reactions: {'👍🏽': [userId]}},
+    {text: 'Nearly, غرفة B12', replyToId: question, status: 'pending'},
+    {text: 'The valve', status: 'pending'},
+  ]);
+  expect(await contentOf(entries[4]!.photo!.local!)).toBe('queued photo');
+  expect(direct).toMatchObject({
+    unreadCount: 0,
+    draft: {text: 'I need a', replyToId: question},
+  });
+  expect(lostGroup.conversation.name).toBe('Night shift');
+  expect(lostGroup.latest).toMatchObject({
+    text: 'Goodbye',
+    status: 'failed',
+    failure: expect.stringContaining('no longer in this chat'),
+  });
+  expect(
+    state.outbox.items.map(
+      item => clientFrameSchema.parse(frameFor(item)).type,
+    ),
+  ).toEqual([
+    'message.send',
+    'message.send',
+    'message.send',
+    'message.edit',
+    'message.delete',
+    'message.react',
+    'read.mark',
+  ]);
+
+  const chosen = selectPhotoDraft(state, `${userId}/chat/${chatId}`);
+  expect(chosen.caption).toBe('The gauge');
+  expect(await contentOf(chosen.photos[0]!)).toBe('chosen photo');
+
+  const {data} = tasksApi.endpoints.tasks.select({view: 'mine'})(state);
+  const task = data!.pages[0]!.items[0]!;
+  expect(task.title).toBe('Service the boiler');
+  const work = selectTaskWork(state, task.id);
+  expect(work).toMatchObject({
+    checked: ['Drain it'],
+    notes: {comment: 'It leaks'},
+  });
+  expect(await contentOf(work.photos[0]!)).toBe('proof');
+});
