@@ -1,4 +1,4 @@
-import {RING_MS, callEndpoints} from '@staffroom/protocol';
+import {RING_MS, callEndpoints, chatEndpoints} from '@staffroom/protocol';
 import {expect, test} from 'vitest';
 
 import {twoPhones} from './support';
@@ -130,4 +130,25 @@ test('after an offline sign-out, the next person on the phone gets no ring', asy
   expect(await ben.calls.ring(invite)).toBe(false);
   expect(await ben.calls.answer(invite.callId)).toBe(false);
   expect(ben.phases).toEqual([]);
+});
+
+test('someone who is removed from a group gets no ring from it, and cannot join its call', async () => {
+  const {company, accounts, ana, ben, phoneOf} = await twoPhones();
+  const leaver = await company.hire('Cleo');
+  const cleo = await phoneOf(leaver);
+  const conversationId = await accounts[0].chatWith(accounts[1], leaver);
+  await accounts[0].call(chatEndpoints.removeMember, {
+    params: {id: conversationId, userId: leaver.id},
+  });
+
+  await ana.calls.start({conversationId, kind: 'voice'});
+  await ben.reaches('incoming');
+
+  const callId = ana.call()!.id!;
+  expect(ana.call()?.members).toHaveLength(2);
+  expect(await cleo.calls.answer(callId)).toBe(false);
+  expect(cleo.phases).toEqual([]);
+  expect(
+    cleo.line.received.filter(({type}) => type.startsWith('call.')),
+  ).toEqual([]);
 });

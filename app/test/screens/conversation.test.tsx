@@ -90,10 +90,13 @@ test('on a phone, Arabic runs right to left, and typing draws no bubble again', 
   });
 
   expect(mockBubbleDrawn).toHaveBeenCalled();
-  mockBubbleDrawn.mockClear();
-  for (const text of ['O', 'On', 'On my', 'On my way']) {
-    await type('Message', text);
-    await screen.findByDisplayValue(text);
-  }
-  expect(mockBubbleDrawn).not.toHaveBeenCalled();
+  // Late news from the server may draw one. Typing that did would do so at every try.
+  await waitFor(async () => {
+    mockBubbleDrawn.mockClear();
+    for (const text of ['O', 'On', 'On my', 'On my way']) {
+      await type('Message', text);
+      await screen.findByDisplayValue(text);
+    }
+    expect(mockBubbleDrawn).not.toHaveBeenCalled();
+  });
 });

@@ -12,6 +12,23 @@ class PhoneSocket extends require('ws') {
 }
 Object.assign(globalThis, {WebSocket: PhoneSocket});
 
+// A signed-in app never stops by itself. Like its process, its timers end with the test file.
+let isOver = false;
+const timers: NodeJS.Timeout[] = [];
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  const start = globalThis[name];
+  (globalThis as any)[name] = (...args: Parameters<typeof setTimeout>) => {
+    const timer = start(...args);
+    if (isOver) clearTimeout(timer);
+    else timers.push(timer);
+    return timer;
+  };
+}
+afterAll(() => {
+  isOver = true;
+  timers.forEach(clearTimeout);
+});
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
