@@ -38,7 +38,8 @@ export function phaseAmong(peers: Peer[]): CallPhase {
 }
 
 export function explainLostLinks(hasConnected: boolean, hasRelay: boolean) {
-  if (hasConnected) return 'The connection was lost.';
+  if (hasConnected)
+    return 'The network dropped during the call, at your end or theirs.';
   return hasRelay
     ? 'This network did not let the call through. Try another network.'
     : 'Calls work only within one network until your administrator sets up the call relay.';

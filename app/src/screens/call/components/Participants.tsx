@@ -7,7 +7,7 @@ import {YOU} from 'src/helpers/chatLines';
 import {useMe} from 'src/hooks/account/useMe';
 import {useNameOf} from 'src/hooks/chat/useNameOf';
 import type {CurrentCall} from 'src/redux/calls/callSlice';
-import {radii, shadows, sizes, spacing} from 'src/theme';
+import {borders, colors, radii, shadows, sizes, spacing} from 'src/theme';
 
 import {noteOn} from '../wording';
 import {Tile} from './Tile';
@@ -61,6 +61,8 @@ export function Participants({call, avatar, isGroup}: Props) {
   );
 
   if (isGrid) {
+    // Left to their content, a row of pictures would be lower than a row of avatars.
+    const height = `${100 / Math.ceil((tiles.length + 1) / 2)}%` as const;
     return (
       <View style={[styles.room, styles.grid]}>
         {[...tiles, self].map((tile, index) => (
@@ -69,6 +71,7 @@ export function Participants({call, avatar, isGroup}: Props) {
             key={tile.key}
             style={[
               styles.cell,
+              {height},
               index === 0 && tiles.length % 2 === 0 && styles.wide,
             ]}>
             {tile}
@@ -89,7 +92,7 @@ export function Participants({call, avatar, isGroup}: Props) {
 
 const styles = StyleSheet.create({
   room: {flex: 1, paddingHorizontal: spacing.xs},
-  grid: {flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch'},
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
   cell: {width: '50%', padding: spacing.xs},
   wide: {width: '100%'},
   only: {flex: 1, padding: spacing.xs},
@@ -99,6 +102,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.md,
-    borderRadius: radii.panel,
+    padding: borders.outline,
+    borderRadius: radii.panel + borders.outline,
+    backgroundColor: colors.white,
   },
 });
