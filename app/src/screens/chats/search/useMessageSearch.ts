@@ -9,7 +9,8 @@ import {searchApi} from 'src/redux/searchApi';
 export function useMessageSearch(query: string, conversationId?: string) {
   const isOffline = useIsOffline();
   const typed = query.trim();
-  const q = useSettled(typed);
+  // The results mount at the first letter, which is no pause.
+  const q = useSettled(typed, '');
 
   const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} =
     searchApi.useMessagesInfiniteQuery(
