@@ -10,9 +10,9 @@ import {askForCode, enterCode, expectSignedIn} from './support/signIn';
 // What follows a # is tapped once the page is there.
 const README_SCREENS = [
   '/app/',
-  '/app/chats#GROUPNAME',
+  '/app/chats#Harbour Road store',
   '/app/tasks',
-  '/app/tasks#DONETASK',
+  '/app/tasks#Restock the cereal aisle',
 ];
 const SCALE = 2;
 const GAP = 24;
@@ -41,7 +41,7 @@ try {
   await askForCode(page, values.as);
   await enterCode(page, DEMO_CODE);
   await expectSignedIn(page);
-  await page.getByRole('button', {name: 'Not now'}).click();
+  await page.context().grantPermissions(['notifications']);
 
   const pictures = [];
   for (const [path = '', tapped] of values.path.map(screen =>
