@@ -65,7 +65,6 @@ export type ColorName = keyof typeof colors;
 
 export const gradients = {
   chat: ['#EEF5FF', '#ECE9FA'],
-  decorative: ['#E20880', '#35C5F3', '#674C9F'],
 } as const;
 
 /** Pairs of a tint and the text that is readable on it. */

@@ -16,7 +16,7 @@ import {
   sessionEnded,
 } from './sessionKeeper';
 
-export type SignOutReason = 'expired' | 'notAuthorised';
+type SignOutReason = 'expired' | 'notAuthorised';
 
 export interface ApiClientOptions {
   serverUrl: () => string;
@@ -24,7 +24,7 @@ export interface ApiClientOptions {
   onSignedOut: (reason: SignOutReason) => void;
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
 }

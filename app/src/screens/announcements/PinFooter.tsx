@@ -1,9 +1,9 @@
 import type {Announcement} from '@staffroom/protocol';
+import {failureOf} from 'src/apis/ApiError';
 import {Button} from 'src/components/buttons/Button';
 import {Banner} from 'src/components/feedback/Banner';
 import {ScreenFooter} from 'src/components/layout/ScreenFooter';
 import {Text} from 'src/components/text/Text';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {
   PINNED_ON_HOME,
   announcementsApi,
@@ -26,7 +26,7 @@ export function PinFooter({announcement: {id, pinned}}: Props) {
   return (
     <ScreenFooter>
       {error ? (
-        <Banner inset tone="danger" message={problemLabel(error)} />
+        <Banner inset tone="danger" message={failureOf(error).message} />
       ) : (
         <Text variant="caption" color="textSecondary" centered>
           Home shows the newest {PINNED_ON_HOME} that are pinned.

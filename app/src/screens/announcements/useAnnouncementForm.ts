@@ -1,8 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {type Announcement, announcementInputSchema} from '@staffroom/protocol';
 import {useForm} from 'react-hook-form';
-import {ApiError, failureOf} from 'src/apis/ApiError';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {useSubmit} from 'src/hooks/forms/useSubmit';
 import {savedPhoto, useFormPhotos} from 'src/hooks/photos/useFormPhotos';
 import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
@@ -35,22 +33,18 @@ export function useAnnouncementForm(
   const markSaved = useLeaveGuard(form.formState.isDirty || photos.isDirty);
 
   const submit = useSubmit(form, async ({pinned, ...words}) => {
-    try {
-      const [imageKey] = await photos.uploadAll();
-      const input = {...words, pinned, imageKey};
-      const saved = await (original
-        ? change({
-            id: original.id,
-            ...words,
-            imageKey: imageKey ?? null,
-          }).unwrap()
-        : withKey(input, key => publish({input, key}).unwrap()));
-      dispatch(storeAnnouncement(saved));
-      markSaved();
-      onSaved(saved);
-    } catch (error) {
-      throw new ApiError({...failureOf(error), message: problemLabel(error)});
-    }
+    const [imageKey] = await photos.uploadAll();
+    const input = {...words, pinned, imageKey};
+    const saved = await (original
+      ? change({
+          id: original.id,
+          ...words,
+          imageKey: imageKey ?? null,
+        }).unwrap()
+      : withKey(input, key => publish({input, key}).unwrap()));
+    dispatch(storeAnnouncement(saved));
+    markSaved();
+    onSaved(saved);
   });
 
   return {form, photos, submit};

@@ -1,6 +1,6 @@
+import {failureOf} from 'src/apis/ApiError';
 import {useDialog} from 'src/contexts/DialogContext';
 import {useToast} from 'src/contexts/ToastContext';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {tasksApi} from 'src/redux/tasksApi';
 
 /** Asks first, saying `consequence`. */
@@ -17,7 +17,7 @@ export function useStopRepeat(repeatId: string, consequence: string) {
     });
     if (!confirmed) return;
     const {error} = await stopRepeat(repeatId);
-    if (error) toast.error(problemLabel(error));
+    if (error) toast.error(failureOf(error).message);
     else toast.show('Repeat stopped');
   }
 

@@ -5,10 +5,10 @@ import {
   rsvpProblem,
 } from '@staffroom/protocol';
 import {StyleSheet, View} from 'react-native';
+import {failureOf} from 'src/apis/ApiError';
 import {PillRow} from 'src/components/buttons/PillRow';
 import {Banner} from 'src/components/feedback/Banner';
 import {Text} from 'src/components/text/Text';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {useMe} from 'src/hooks/account/useMe';
 import {useNow} from 'src/hooks/ui/useNow';
 import {calendarApi, selectEvent, storeEvent} from 'src/redux/calendarApi';
@@ -76,7 +76,9 @@ export function Rsvp({event}: Props) {
           onChange={answer => void choose(answer)}
         />
       )}
-      {!!error && <Banner inset tone="danger" message={problemLabel(error)} />}
+      {!!error && (
+        <Banner inset tone="danger" message={failureOf(error).message} />
+      )}
     </View>
   );
 }

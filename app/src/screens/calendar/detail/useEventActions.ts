@@ -1,9 +1,9 @@
 import type {CalendarEvent} from '@staffroom/protocol';
 import {Linking} from 'react-native';
+import {failureOf} from 'src/apis/ApiError';
 import {useDialog} from 'src/contexts/DialogContext';
 import {useToast} from 'src/contexts/ToastContext';
 import {addToDeviceCalendar} from 'src/device/deviceCalendar';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {calendarApi, storeEvent} from 'src/redux/calendarApi';
 import {useAppDispatch} from 'src/redux/hooks';
 
@@ -35,7 +35,7 @@ export function useEventActions(event: CalendarEvent) {
     if (!confirmed) return;
     const {data, error} = await cancelEvent(event.id);
     if (data) dispatch(storeEvent(data));
-    else toast.error(problemLabel(error));
+    else toast.error(failureOf(error).message);
   }
 
   return {

@@ -2,13 +2,11 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {CalendarEvent, EventInput} from '@staffroom/protocol';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {ApiError, failureOf} from 'src/apis/ApiError';
 import {Button} from 'src/components/buttons/Button';
 import {Banner} from 'src/components/feedback/Banner';
 import {FormScreen} from 'src/components/layout/FormScreen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {useToast} from 'src/contexts/ToastContext';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {useSubmit} from 'src/hooks/forms/useSubmit';
 import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
 import {useLeaveGuard} from 'src/hooks/ui/useLeaveGuard';
@@ -48,9 +46,7 @@ export function EventForm({edited, day}: Props) {
       : withKey(input, key => createEvent({input, key}).unwrap());
 
   const submit = useSubmit(form, async input => {
-    const event = await save(input).catch((error: unknown) => {
-      throw new ApiError({...failureOf(error), message: problemLabel(error)});
-    });
+    const event = await save(input);
     dispatch(storeEvent(event));
     markSaved();
     toast.show(edited ? 'Changes saved' : 'Added to the calendar');

@@ -1,4 +1,5 @@
 import {ALERT_CATEGORIES, type AlertCategory} from '@staffroom/protocol';
+import {failureOf} from 'src/apis/ApiError';
 import {Banner} from 'src/components/feedback/Banner';
 import {Spinner} from 'src/components/feedback/Spinner';
 import {ListRow} from 'src/components/lists/ListRow';
@@ -7,7 +8,6 @@ import type {IconName} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
 import {useToast} from 'src/contexts/ToastContext';
 import {CATEGORY_NAMES} from 'src/device/alert';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import {alertSettingsApi} from 'src/redux/alerts/settings';
 
@@ -35,7 +35,7 @@ export function AlertSwitches() {
   const switchTo = (category: AlertCategory, isOn: boolean) =>
     void change({[category]: isOn})
       .unwrap()
-      .catch((failure: unknown) => toast.error(problemLabel(failure)));
+      .catch((failure: unknown) => toast.error(failureOf(failure).message));
 
   return (
     <>

@@ -1,10 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
+import {failureOf} from 'src/apis/ApiError';
 import {apiClient} from 'src/apis/client';
 import {type LocalPhoto, uploadPhoto} from 'src/apis/photos';
 import {useDialog} from 'src/contexts/DialogContext';
 import {useToast} from 'src/contexts/ToastContext';
 import {photoFiles} from 'src/device/photoFiles';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {usePhotoPicker} from 'src/hooks/photos/usePhotoPicker';
 
 import {useSaveProfile} from './useSaveProfile';
@@ -34,7 +34,7 @@ export function useProfilePhoto() {
       void photoFiles.remove(photo.id);
     } catch (error) {
       waiting.current = photo;
-      setFailed({photo, problem: problemLabel(error)});
+      setFailed({photo, problem: failureOf(error).message});
       toast.error('The photo was not saved');
     }
     setIsSaving(false);
@@ -58,7 +58,7 @@ export function useProfilePhoto() {
     });
     if (!agreed) return;
     await save({photoKey: null}, 'Photo removed').catch((error: unknown) =>
-      toast.error(problemLabel(error)),
+      toast.error(failureOf(error).message),
     );
   }
 

@@ -1,12 +1,12 @@
 import {type User, hasRole, taskEndpoints} from '@staffroom/protocol';
 import {useState} from 'react';
+import {failureOf} from 'src/apis/ApiError';
 import {apiClient} from 'src/apis/client';
 import {Button} from 'src/components/buttons/Button';
 import {PeoplePicker} from 'src/components/people/PeoplePicker';
 import {useDialog} from 'src/contexts/DialogContext';
 import {useSheet} from 'src/contexts/SheetContext';
 import {useToast} from 'src/contexts/ToastContext';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {usePeople} from 'src/hooks/people/usePeople';
 
 import {readWorkLeft} from '../workLeft';
@@ -50,7 +50,7 @@ export function HandOverAll({userId}: Props) {
       await handOverAll(userId, id);
       toast.show(`Handed over to ${displayName}`);
     } catch (error) {
-      toast.error(`Some are not handed over yet. ${problemLabel(error)}`);
+      toast.error(`Some are not handed over yet. ${failureOf(error).message}`);
     }
     setSending(false);
   }

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {problemLabel} from 'src/helpers/problemLabel';
+import {failureOf} from 'src/apis/ApiError';
 
 /** Runs one request at a time, and words its failure. */
 export function useAttempt() {
@@ -12,7 +12,9 @@ export function useAttempt() {
     isRunning.current = true;
     setIsBusy(true);
     setProblem(undefined);
-    await request().catch((error: unknown) => setProblem(problemLabel(error)));
+    await request().catch((error: unknown) =>
+      setProblem(failureOf(error).message),
+    );
     isRunning.current = false;
     setIsBusy(false);
   }

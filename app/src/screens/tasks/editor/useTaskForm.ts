@@ -3,7 +3,6 @@ import {LIMITS, type Task, type TaskBatch} from '@staffroom/protocol';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {ApiError, failureOf} from 'src/apis/ApiError';
-import {problemLabel} from 'src/helpers/problemLabel';
 import {useSubmit} from 'src/hooks/forms/useSubmit';
 import {useFormPhotos} from 'src/hooks/photos/useFormPhotos';
 import {useIdempotencyKey} from 'src/hooks/requests/useIdempotencyKey';
@@ -84,11 +83,11 @@ export function useTaskForm(start: Start, onSaved: (tasks: Task[]) => void) {
       markSaved();
       onSaved(tasks);
     } catch (error) {
-      const {code, field} = failureOf(error);
+      const {code, field, message} = failureOf(error);
       throw new ApiError({
         code,
         field: field === 'assigneeId' ? 'assigneeIds' : field,
-        message: problemLabel(error),
+        message,
       });
     }
   });

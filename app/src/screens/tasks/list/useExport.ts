@@ -1,10 +1,10 @@
 import {type TaskFilter, taskEndpoints} from '@staffroom/protocol';
 import {format} from 'date-fns';
 import {useState} from 'react';
+import {failureOf} from 'src/apis/ApiError';
 import {apiClient} from 'src/apis/client';
 import {useToast} from 'src/contexts/ToastContext';
 import {saveFile} from 'src/device/saveFile';
-import {problemLabel} from 'src/helpers/problemLabel';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
@@ -27,7 +27,7 @@ export function useExport(filter: TaskFilter) {
         bytes: new Uint8Array(data),
       });
     } catch (error) {
-      toast.error(problemLabel(error));
+      toast.error(failureOf(error).message);
     }
     setExporting(false);
   }
