@@ -29,7 +29,7 @@ export function RecognitionScreen() {
   const view = params?.view === 'mine' ? 'mine' : 'leaderboard';
   return (
     <View style={styles.screen}>
-      <SubTabs
+      <SubTabs<typeof view>
         options={VIEWS}
         value={view}
         onChange={next => tab.setParams({view: next})}
