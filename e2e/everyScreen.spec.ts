@@ -56,7 +56,7 @@ const TOURS: Record<string, {as?: string; visits: Visit[]}> = {
       ['chats/:conversationId', 'Reply', openMenuOf('I can stay on')],
       ['chats/:conversationId/info', 'Leave group'],
       ['chats/:conversationId/info', 'Group name', press('Rename')],
-      ['chats/:conversationId/search', 'Search this chat'],
+      ['chats/:conversationId/search', 'Find a message'],
       ['chats/:conversationId/add', 'Tom Whitaker'],
     ],
   },

@@ -98,6 +98,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       {...props}
       accessible={false}
       accessibilityRole="none"
+      accessibilityLabel={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
     />
