@@ -35,12 +35,13 @@ export function ConversationHeader({conversation, onBack}: Props) {
   const about = isGroup
     ? `${memberIds.length} ${memberIds.length === 1 ? 'member' : 'members'}`
     : colleague && ROLE_LABELS[colleague.role];
+  const subtitle = whoIsTyping(typists, isGroup) ?? about;
 
   if (isRemoved) return <ScreenHeader title={title} onBack={onBack} />;
   return (
     <ScreenHeader
       title={title}
-      subtitle={whoIsTyping(typists, isGroup) ?? about}
+      subtitle={subtitle}
       left={!isNarrow && <Avatar {...avatar} />}
       right={
         <ChatCallButtons
@@ -49,7 +50,7 @@ export function ConversationHeader({conversation, onBack}: Props) {
         />
       }
       titleAction={{
-        label: `${title}, chat info`,
+        label: [title, subtitle, 'chat info'].filter(Boolean).join(', '),
         onPress: () => navigation.navigate('ChatInfo', {conversationId}),
       }}
       onBack={onBack}
