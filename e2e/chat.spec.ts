@@ -49,7 +49,7 @@ test('a message arrives live, and its tick turns to read when the chat is opened
   );
 
   await composer(omarPage).fill('Nearly');
-  await expect(button(miaPage, /chat info/)).toContainText('typing…');
+  await expect(button(miaPage, /typing…, chat info/)).toBeVisible();
   await composer(omarPage).dispatchEvent('keydown', {
     key: 'Enter',
     isComposing: true,
