@@ -6,10 +6,20 @@ import {optionalText} from './text';
 export const idField = z.string().regex(/^[\w-]{1,64}$/, 'Not a valid id');
 export const idParams = z.object({id: idField});
 
-export const timeField = z.iso.datetime({
-  offset: true,
-  error: 'Give a date and time with its zone, such as 2027-01-31T09:00:00Z',
-});
+// A zone can carry a time out of the years that have four digits in UTC, which is how it is sent back.
+const EARLIEST_TIME = Date.parse('0000-01-01T00:00:00Z');
+const LATEST_TIME = Date.parse('9999-12-31T23:59:59.999Z');
+
+export const timeField = z.iso
+  .datetime({
+    offset: true,
+    error: 'Give a date and time with its zone, such as 2027-01-31T09:00:00Z',
+  })
+  .refine(
+    time =>
+      Date.parse(time) >= EARLIEST_TIME && Date.parse(time) <= LATEST_TIME,
+    'That date is too far away',
+  );
 
 /** A yes or no in a query string. */
 export const flagParam = z.stringbool();

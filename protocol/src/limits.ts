@@ -2,7 +2,8 @@
 export const LIMITS = {
   pageSize: 200,
   requestBytes: 256 * 1024,
-  frameBytes: 32 * 1024,
+  /** The longest message fits, even as emoji that are escaped to 12 bytes each. */
+  frameBytes: 64 * 1024,
   searchQuery: 100,
   email: 254,
   displayName: 80,

@@ -198,3 +198,16 @@ test('a large group needs a choice, and TURN credentials are for one person and 
     createHmac('sha1', TURN_SECRET).update(username).digest('base64'),
   );
 });
+
+test('someone removed from a group stops being rung by its call, or leaves it', async () => {
+  const {id, ana, ben, cy, ring, join} = await startCalling();
+  const call = await join(ben, await ring(ana, id));
+
+  await ana.act(chatEndpoints.removeMember, {userId: cy.id});
+  expect((await cy.call(current)).items).toEqual([]);
+  expect((await ana.call(get, {params: call})).state).toBe('active');
+
+  await ana.act(chatEndpoints.removeMember, {userId: ben.id});
+  expect((await ana.call(get, {params: call})).state).toBe('ended');
+  expect(cy.socket.ofType('notification')).toEqual([]);
+});

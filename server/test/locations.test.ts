@@ -88,3 +88,17 @@ test('pings older than 24 hours are deleted', async () => {
     [],
   );
 });
+
+test('the map hears when someone stops being field staff', async () => {
+  const company = await startCompany();
+  const farid = await company.hire('Farid', {isFieldStaff: true});
+  const socket = await company.admin.connect();
+  await company.admin.request('PATCH', `/users/${farid.id}`, {
+    isFieldStaff: false,
+  });
+  await socket.ping();
+  expect(socket.ofType('changed')).toContainEqual({
+    type: 'changed',
+    topic: 'locations',
+  });
+});

@@ -138,3 +138,39 @@ test('nothing follows a phone to its next user, or outlives a sign-out', async (
   await say('After sign-out');
   expect(await sent()).toEqual([]);
 });
+
+test('a waiting push follows its message: edited, deleted, read or no longer theirs', async () => {
+  const {company, relay, ana, ben, id, say, sent} = await startPushing({
+    PUSH_PREVIEWS: 'true',
+  });
+  const [anas, bens] = [await ana.connect(), await ben.connect()];
+  relay.isDown = true;
+  const read = await say('Read');
+  const edited = await say('Door code 4417');
+  const deleted = await say('Safe code 9921');
+  await sent();
+  await bens.ask({
+    type: 'read.mark',
+    conversationId: id,
+    lastReadMessageId: read.id,
+  });
+  await anas.ask({type: 'message.edit', messageId: edited.id, text: 'Ask me'});
+  await anas.ask({type: 'message.delete', messageId: deleted.id});
+  const waiting = await company
+    .db()
+    .selectFrom('pushes')
+    .select('content')
+    .execute();
+  expect(JSON.stringify(waiting)).not.toContain(' code ');
+  await sent();
+  relay.isDown = false;
+  expect((await sent(MINUTE)).map(push => push.message)).toEqual(['Ask me']);
+
+  relay.isDown = true;
+  await say('Before he goes');
+  await sent();
+  await ana.call(chatEndpoints.removeMember, {params: {id, userId: ben.id}});
+  await sent();
+  relay.isDown = false;
+  expect(await sent(MINUTE)).toEqual([]);
+});

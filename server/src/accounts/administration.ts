@@ -4,7 +4,7 @@ import type {Change} from '../platform/database/store';
 import {flag} from '../platform/database/tables';
 import {Refusal} from '../platform/refusal';
 import type {UserRow} from './tables';
-import {saveUser} from './users';
+import {saveUser, superAdminIds} from './users';
 
 export async function changeUser(
   change: Change,
@@ -19,14 +19,7 @@ export async function changeUser(
     active: flag(wanted.active ?? before.active === 1),
   });
 
-  const superAdmin = await change.db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'superAdmin')
-    .where('active', '=', 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (!superAdmin) {
+  if ((await superAdminIds(change.db)).length === 0) {
     throw new Refusal(
       'refused',
       'This is the last super admin. Make someone else one first',

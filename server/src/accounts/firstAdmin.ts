@@ -1,11 +1,13 @@
 import type {ParsedInputOf, authEndpoints} from '@staffroom/protocol';
 
+import type {Change} from '../platform/database/store';
 import type {Db} from '../platform/database/tables';
 import type {Platform} from '../platform/feature';
 import {Refusal} from '../platform/refusal';
-import {invite} from './invitations';
-import type {Sessions} from './sessions';
+import {invite, nameFromAddress} from './invitations';
+import {type Sessions, endAllSessions} from './sessions';
 import {keyedDigest} from './tokens';
+import {saveUser} from './users';
 
 const SUPER_ADMIN = {role: 'superAdmin', isFieldStaff: false} as const;
 
@@ -14,12 +16,39 @@ const setUpToken = (secret: string) => keyedDigest(secret, 'set-up');
 const hasStaff = async (db: Db) =>
   (await db.selectFrom('users').select('id').limit(1).execute()).length > 0;
 
+/** A mistyped first address would otherwise lock everyone out for good. */
+async function correctAddress(change: Change, email: string) {
+  const {db} = change;
+  const [admin, colleague] = await db
+    .selectFrom('users')
+    .selectAll()
+    .limit(2)
+    .execute();
+  const session = await db
+    .selectFrom('sessions')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (!admin || colleague || session || admin.email === email) return;
+
+  const hasOwnName = admin.displayName !== nameFromAddress(admin.email);
+  await saveUser(change, {
+    ...admin,
+    email,
+    displayName: hasOwnName ? admin.displayName : nameFromAddress(email),
+  });
+  // Also voids any code that was mailed to the wrong address.
+  await endAllSessions(change, admin.id);
+}
+
 /** Gives an empty database its super admin, or returns the token with which someone may become it. */
 export const prepareFirstAdmin = ({store, config, secret}: Platform) =>
   store.write(async change => {
-    if (await hasStaff(change.db)) return undefined;
-    if (!config.ADMIN_EMAIL) return setUpToken(secret);
-    await invite(change, {email: config.ADMIN_EMAIL, ...SUPER_ADMIN});
+    const email = config.ADMIN_EMAIL;
+    const isEmpty = !(await hasStaff(change.db));
+    if (!email) return isEmpty ? setUpToken(secret) : undefined;
+    if (isEmpty) await invite(change, {email, ...SUPER_ADMIN});
+    else await correctAddress(change, email);
     return undefined;
   });
 

@@ -1,11 +1,12 @@
 import {authEndpoints, userEndpoints} from '@staffroom/protocol';
 
 import {allStaff} from '../media/attachments';
-import {HOUR} from '../platform/clock';
+import {HOUR, SECOND} from '../platform/clock';
 import type {Feature, Platform} from '../platform/feature';
 import {changeUser} from './administration';
 import {claimFirstAdmin} from './firstAdmin';
-import {invite, inviteMany, mailInvitations} from './invitations';
+import {mailInvitations, queueInvitations} from './invitationMail';
+import {invite, inviteMany} from './invitations';
 import {changeProfile} from './profile';
 import {type Sessions, endAllSessions, endSession} from './sessions';
 import {createSignIn} from './signIn';
@@ -48,27 +49,21 @@ export function accounts(
       handle(userEndpoints.list, ({query}) => listUsers(store.db, query));
       write(userEndpoints.invite, async (change, {caller, body}) => {
         const user = await invite(change, body);
-        change.afterCommit(
-          () => void mailInvitations(platform, caller.displayName, [user]),
-        );
+        await queueInvitations(change, caller.displayName, [user]);
         return user;
       });
       write(userEndpoints.inviteMany, async (change, {caller, body}) => {
         const outcome = await inviteMany(change, body);
-        change.afterCommit(
-          () =>
-            void mailInvitations(platform, caller.displayName, outcome.invited),
-        );
+        await queueInvitations(change, caller.displayName, outcome.invited);
         return outcome;
       });
       write(userEndpoints.change, async (change, {params, body}) => {
         const before = await getUser(change.db, params.id);
         const user = await changeUser(change, before, body);
-        if (before.active && !user.active) {
+        if (before.active && !user.active)
           await endAllSessions(change, user.id);
-          for (const feature of features)
-            await feature.whenDeactivated?.(change, user.id);
-        }
+        for (const feature of features)
+          await feature.whenUserChanged?.(change, user, toUser(before));
         return user;
       });
       write(userEndpoints.signOutEverywhere, async (change, {params}) => {
@@ -80,6 +75,11 @@ export function accounts(
     changes: [changedUsers],
     photoViewers: {profile: allStaff},
     jobs: [
+      {
+        name: 'mail invitations',
+        everyMs: SECOND,
+        run: stopping => mailInvitations(platform, stopping),
+      },
       {
         name: 'purge expired sessions, codes and attempts',
         everyMs: HOUR,

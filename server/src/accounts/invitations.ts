@@ -7,12 +7,11 @@ import {
 
 import type {Change} from '../platform/database/store';
 import {flag} from '../platform/database/tables';
-import type {Platform} from '../platform/feature';
 import {newId} from '../platform/newId';
 import {Refusal} from '../platform/refusal';
 import {findUserByEmail, saveUser} from './users';
 
-function nameFromAddress(email: string) {
+export function nameFromAddress(email: string) {
   const words =
     email
       .split('@')[0]
@@ -79,26 +78,4 @@ export async function inviteMany(
     }
   }
   return {invited, refused};
-}
-
-/** One at a time, so that a long list leaves the mail connections free for sign-in codes. */
-export async function mailInvitations(
-  {mailer, config, log}: Platform,
-  from: string,
-  people: User[],
-) {
-  const where = config.PUBLIC_URL
-    ? `${config.PUBLIC_URL}/app/ or the Staffroom app`
-    : 'Staffroom';
-  for (const {email} of people) {
-    await mailer
-      .send({
-        to: email,
-        subject: 'You are invited to Staffroom',
-        text: `${from} has invited you to Staffroom, your company's app for staff.\n\nOpen ${where} and sign in with this e-mail address. There is no password: you are sent a code each time.\n`,
-      })
-      .catch((error: unknown) =>
-        log.warn({err: error}, 'An invitation could not be mailed'),
-      );
-  }
 }

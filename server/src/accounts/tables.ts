@@ -33,5 +33,7 @@ declare module '../platform/database/tables' {
       expiresAt: number;
     };
     signInAttempts: {key: string; count: number; expiresAt: number};
+    /** Those not yet mailed. `invitedBy` is a name. */
+    invitationMails: {userId: string; invitedBy: string; tryAt: number};
   }
 }

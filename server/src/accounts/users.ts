@@ -1,4 +1,4 @@
-import {type User, foldText} from '@staffroom/protocol';
+import {type User, foldText, idField} from '@staffroom/protocol';
 import {z} from 'zod';
 
 import {isoTime} from '../platform/clock';
@@ -42,6 +42,16 @@ export const findUserByEmail = (db: Db, email: string) =>
     .selectAll()
     .where('email', '=', email)
     .executeTakeFirst();
+
+export async function superAdminIds(db: Db) {
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .where('active', '=', 1)
+    .where('role', '=', 'superAdmin')
+    .execute();
+  return rows.map(row => row.id);
+}
 
 /** The people chosen in a request's `field`. Refuses unless every one of them is active staff. */
 export async function getActiveUsers(db: Db, ids: string[], field: string) {
@@ -88,7 +98,7 @@ export async function saveUser(
   return user;
 }
 
-const sortKey = z.tuple([z.string()]);
+const sortKey = z.tuple([idField]);
 
 export async function listUsers(
   db: Db,

@@ -3,6 +3,7 @@ import {
   type ParsedInputOf,
   type RsvpAnswer,
   type calendarEndpoints,
+  idField,
 } from '@staffroom/protocol';
 import {sql} from 'kysely';
 import {z} from 'zod';
@@ -63,7 +64,7 @@ export async function getEvent(db: Db, viewer: Viewer, id: string) {
   return event;
 }
 
-const sortKey = z.tuple([z.int(), z.string()]);
+const sortKey = z.tuple([z.int(), idField]);
 
 export async function listEvents(
   db: Db,

@@ -69,10 +69,27 @@ export function calls(platform: Platform): Feature {
         },
       },
     ],
-    whenDeactivated: async (change, userId) =>
-      releaseSeats(
-        change,
-        await heldSeats(change.db).where('userId', '=', userId).execute(),
-      ),
+    async whenUserChanged(change, {id, active}) {
+      if (!active)
+        await releaseSeats(
+          change,
+          await heldSeats(change.db).where('userId', '=', id).execute(),
+        );
+    },
+    async whenLeavingGroup(change, userId, conversationId) {
+      const seats = await heldSeats(change.db)
+        .where('userId', '=', userId)
+        .where(eb =>
+          eb.exists(
+            eb
+              .selectFrom('calls')
+              .select('id')
+              .whereRef('calls.id', '=', 'callId')
+              .where('conversationId', '=', conversationId),
+          ),
+        )
+        .execute();
+      await releaseSeats(change, seats);
+    },
   };
 }

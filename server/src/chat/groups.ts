@@ -156,12 +156,14 @@ export async function removeMember(
   await keepAnAdmin(change, action.id);
 }
 
-export async function replaceDeactivatedAdmin(change: Change, userId: string) {
+/** For someone deactivated, who may have been a group's admin, or reactivated, who may find it without one. */
+export async function keepAdminsAround(change: Change, userId: string) {
   const groups = await change.db
     .selectFrom('members')
+    .innerJoin('conversations', 'conversations.id', 'conversationId')
     .select('conversationId')
     .where('userId', '=', userId)
-    .where('isAdmin', '=', 1)
+    .where('directPair', 'is', null)
     .execute();
   for (const {conversationId} of groups)
     await keepAnAdmin(change, conversationId);

@@ -9,9 +9,9 @@ import {chatFrames} from './frames';
 import {
   type GroupAction,
   addMembers,
+  keepAdminsAround,
   removeMember,
   rename,
-  replaceDeactivatedAdmin,
   setAdmin,
 } from './groups';
 import {readHistory, searchMessages} from './history';
@@ -39,7 +39,7 @@ const actionOf = ({caller, params}: ConversationCall): GroupAction => ({
 const asItStands = (db: Db, {caller, params}: ConversationCall) =>
   describeConversation(db, caller.id, params.id);
 
-export function chat(platform: Platform): Feature {
+export function chat(platform: Platform, features: Feature[]): Feature {
   const {store, clock} = platform;
   const takeSearch = createRateLimit(clock, SEARCHES_PER_MINUTE, 'searches');
 
@@ -79,7 +79,10 @@ export function chat(platform: Platform): Feature {
         asItStands,
       );
       write(chatEndpoints.removeMember, async (change, call) => {
-        await removeMember(change, actionOf(call), call.params.userId);
+        const {id, userId} = call.params;
+        await removeMember(change, actionOf(call), userId);
+        for (const feature of features)
+          await feature.whenLeavingGroup?.(change, userId, id);
         return {};
       });
 
@@ -99,7 +102,10 @@ export function chat(platform: Platform): Feature {
     },
     frames: chatFrames(platform),
     changes: chatChanges,
-    whenDeactivated: replaceDeactivatedAdmin,
+    async whenUserChanged(change, user, before) {
+      if (user.active !== before.active)
+        await keepAdminsAround(change, user.id);
+    },
     photoViewers: {
       message: async (db, caller, id) =>
         (await findVisibleMessage(db, caller.id, id)) !== undefined,

@@ -43,6 +43,8 @@ export function locations({store, clock}: Platform): Feature {
           ),
       },
     ],
-    whenDeactivated: tellMap,
+    async whenUserChanged(change, user, before) {
+      if (user.isFieldStaff || before.isFieldStaff) await tellMap(change);
+    },
   };
 }

@@ -4,6 +4,7 @@ import {
   type SharingStatus,
 } from '@staffroom/protocol';
 
+import {superAdminIds} from '../accounts/users';
 import {DAY, MINUTE, isoTime} from '../platform/clock';
 import type {Change} from '../platform/database/store';
 import type {Caller} from '../platform/feature';
@@ -20,16 +21,10 @@ function checkFieldStaff({isFieldStaff}: Pick<Sharer, 'isFieldStaff'>) {
 }
 
 export async function tellMap(change: Change) {
-  const superAdmins = await change.db
-    .selectFrom('users')
-    .select('id')
-    .where('active', '=', 1)
-    .where('role', '=', 'superAdmin')
-    .execute();
-  change.send(
-    superAdmins.map(user => user.id),
-    {type: 'changed', topic: 'locations'},
-  );
+  change.send(await superAdminIds(change.db), {
+    type: 'changed',
+    topic: 'locations',
+  });
 }
 
 export async function storePing(

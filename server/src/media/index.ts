@@ -1,13 +1,12 @@
 import {LIMITS, PHOTO_TOO_LARGE, mediaEndpoints} from '@staffroom/protocol';
 import type {FastifyRequest} from 'fastify';
-import {readFile} from 'node:fs/promises';
 
 import {SECOND} from '../platform/clock';
 import type {Feature, Platform} from '../platform/feature';
 import {createRateLimit} from '../platform/rateLimit';
 import {Refusal, invalidField, notFound} from '../platform/refusal';
 import {canSeePhoto, findPhotos} from './attachments';
-import {photoPath} from './photoFiles';
+import {readPhotoFile} from './photoFiles';
 import {purgePhotos, storePhoto} from './photos';
 
 const UPLOADS_PER_MINUTE = 120;
@@ -65,7 +64,7 @@ export function media(platform: Platform, features: Feature[]): Feature {
           ).get(key);
           if (!photo || !(await canSeePhoto(store.db, features, caller, photo)))
             throw notFound('photo');
-          const jpeg = await readFile(photoPath(config, key, query.size));
+          const jpeg = await readPhotoFile(config, key, query.size);
           reply.type('image/jpeg');
           return jpeg;
         },

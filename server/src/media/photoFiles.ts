@@ -1,8 +1,9 @@
-import {mkdir, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 
 import type {Config} from '../platform/config';
 import {flushToDisk} from '../platform/flushToDisk';
+import {notFound} from '../platform/refusal';
 
 export const SIZES = ['full', 'thumbnail'] as const;
 type Size = (typeof SIZES)[number];
@@ -12,6 +13,14 @@ export const photoPath = (
   key: string,
   size: Size,
 ) => join(DATA_DIR, 'photos', `${key}.${size}.jpg`);
+
+/** A backup lacks the files of a photo that was deleted while it was being made. */
+export const readPhotoFile = (config: Config, key: string, size: Size) =>
+  readFile(photoPath(config, key, size)).catch((error: unknown) => {
+    throw (error as NodeJS.ErrnoException).code === 'ENOENT'
+      ? notFound('photo')
+      : error;
+  });
 
 /** Resolves once the files and their names are on disk. */
 export async function writePhotoFiles(

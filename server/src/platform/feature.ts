@@ -3,6 +3,7 @@ import type {
   FrameOf,
   Role,
   ServerFrame,
+  User,
 } from '@staffroom/protocol';
 import type {FastifyBaseLogger} from 'fastify';
 
@@ -72,6 +73,12 @@ export interface Feature {
     string,
     (db: Db, caller: Caller, recordId: string) => Promise<boolean>
   >;
-  /** Runs in the change that deactivates someone. */
-  whenDeactivated?: (change: Change, userId: string) => Promise<void>;
+  /** Runs in the change in which a super admin deactivates, reactivates or otherwise changes someone. */
+  whenUserChanged?: (change: Change, user: User, before: User) => Promise<void>;
+  /** Runs in the change in which someone leaves a group or is removed from it. */
+  whenLeavingGroup?: (
+    change: Change,
+    userId: string,
+    conversationId: string,
+  ) => Promise<void>;
 }

@@ -13,7 +13,8 @@ import type {Db, Tables} from './database/tables';
 export interface Job {
   name: string;
   everyMs: number;
-  run(): Promise<unknown>;
+  /** A long run should end early once the server is `stopping`. */
+  run(stopping: AbortSignal): Promise<unknown>;
 }
 
 const ROWS_PER_CHANGE = 25;
@@ -40,12 +41,13 @@ export async function whenDue<Table extends keyof Tables, Row>(
 
 export function startJobs(jobs: Job[], log: FastifyBaseLogger) {
   const running = new Map<Job, Promise<unknown>>();
+  const stopping = new AbortController();
 
   function run(job: Job) {
     const current =
       running.get(job) ??
       job
-        .run()
+        .run(stopping.signal)
         .catch((error: unknown) =>
           log.error({err: error}, `Job failed: ${job.name}`),
         )
@@ -65,6 +67,7 @@ export function startJobs(jobs: Job[], log: FastifyBaseLogger) {
     },
     async stop() {
       timers.forEach(clearInterval);
+      stopping.abort();
       await Promise.all(running.values());
     },
   };

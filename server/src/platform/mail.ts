@@ -27,6 +27,8 @@ export async function createMailer(
   const {createTransport} = await import('nodemailer');
   const transport = createTransport({
     url: config.SMTP_URL,
+    // Otherwise the password goes in the clear to a server that offers no STARTTLS.
+    requireTLS: new URL(config.SMTP_URL).password !== '',
     pool: true,
     maxConnections: 10,
     connectionTimeout: 8 * SECOND,

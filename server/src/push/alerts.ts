@@ -6,7 +6,7 @@ import {
 
 import {toMessage} from '../chat/messages';
 import type {MessageRow} from '../chat/tables';
-import {type Notice, shorten} from '../notifications/notify';
+import type {Notice} from '../notifications/notify';
 import {DAY} from '../platform/clock';
 import type {Config} from '../platform/config';
 import type {Change} from '../platform/database/store';
@@ -25,7 +25,9 @@ const WITHOUT_PREVIEW: Record<NotificationFrame['category'] | 'chat', string> =
     calls: 'Missed call',
   };
 
-interface Alert extends Pick<Notice, 'title' | 'body'> {
+interface Alert extends Pick<Notice, 'title'> {
+  /** Absent for a chat message, whose text is read when the push leaves. */
+  body?: string;
   id: number;
   at: number;
   category: keyof typeof WITHOUT_PREVIEW;
@@ -50,11 +52,12 @@ function queueAlert(
   {id, at, category, title, body, target}: Alert,
 ) {
   const wording = config.PUSH_PREVIEWS
-    ? {title, message: shorten(body)}
+    ? {title, message: body}
     : {title: 'Staffroom', message: WITHOUT_PREVIEW[category]};
   return queuePush(change, {
     to,
     expiresAt: at + PUSH_LIFE_MS,
+    messageId: category === 'chat' ? id : undefined,
     // With its own collapse id, a push that is sent again replaces the first on the screen.
     fields: {
       ...wording,
@@ -99,7 +102,6 @@ export async function pushMessage(
     at: row.sentAt,
     category: 'chat',
     title: group ? `${sender} in ${group}` : sender,
-    body: message.text ?? 'Photo',
     target: {kind: 'chat', id: row.conversationId},
   });
 }

@@ -19,6 +19,7 @@ export const iphoneTokens = (db: Db, kind: 'push' | 'voip') =>
 interface Push {
   to: {token: string; userId: string}[];
   expiresAt: number;
+  messageId?: number;
   /** In gorush's field names. */
   fields: Record<string, unknown>;
   /** Reaches the app. The user's id is added, so that a phone can ignore what is not its user's. */
@@ -27,7 +28,7 @@ interface Push {
 
 export async function queuePush(
   {db, now}: Change,
-  {to, expiresAt, fields, body}: Push,
+  {to, expiresAt, messageId, fields, body}: Push,
 ) {
   const rows = to.map(({token, userId}) => ({
     id: newId(),
@@ -37,6 +38,7 @@ export async function queuePush(
       expiration: Math.floor(expiresAt / SECOND),
       data: {body: {...body, userId}},
     }),
+    messageId,
     tries: 0,
     tryAt: now,
     expiresAt,

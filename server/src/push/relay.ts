@@ -3,9 +3,9 @@ import {z} from 'zod';
 import {MINUTE, SECOND} from '../platform/clock';
 import type {Change} from '../platform/database/store';
 import type {Platform} from '../platform/feature';
+import {type ClaimedPush, claim, contentOf, idsOf} from './claim';
 import type {PushRow} from './tables';
 
-const PUSHES_PER_REQUEST = 100;
 const TIMEOUT_MS = 10 * SECOND;
 const APPLE = 1;
 const DEAD_TOKEN =
@@ -19,37 +19,13 @@ const relayReply = z.object({
 
 const retryDelayMs = (tries: number) =>
   Math.min(2 ** tries * SECOND, 10 * MINUTE);
-const idsOf = (pushes: PushRow[]) => ['', ...pushes.map(push => push.id)];
-
-/** Puts off their next try, so that no other node sends them meanwhile and a crash only delays them. */
-async function claim({db, now}: Change) {
-  await db
-    .deleteFrom('pushes')
-    .where('tryAt', '<=', now)
-    .where('expiresAt', '<=', now)
-    .execute();
-  // A ring expires soonest, so it goes first.
-  const pushes = await db
-    .selectFrom('pushes')
-    .selectAll()
-    .where('tryAt', '<=', now)
-    .orderBy('expiresAt')
-    .limit(PUSHES_PER_REQUEST)
-    .execute();
-  await db
-    .updateTable('pushes')
-    .set({tryAt: now + 2 * TIMEOUT_MS})
-    .where('id', 'in', idsOf(pushes))
-    .execute();
-  return pushes;
-}
 
 /** The relay's error for each token that failed. */
-async function post(relayUrl: string, pushes: PushRow[]) {
-  const notifications = pushes.map(({token, content}) => ({
-    tokens: [token],
+async function post(relayUrl: string, pushes: ClaimedPush[]) {
+  const notifications = pushes.map(push => ({
+    tokens: [push.token],
     platform: APPLE,
-    ...(JSON.parse(content) as object),
+    ...contentOf(push),
   }));
   const response = await fetch(
     `${relayUrl.replace(/(\/api\/push)?\/*$/, '')}/api/push`,
@@ -102,8 +78,10 @@ export async function sendDuePushes(
       .limit(1)
       .executeTakeFirst();
   while (await isAnyDue()) {
-    const pushes = await store.write(claim);
-    if (pushes.length === 0) return;
+    const pushes = await store.write(change =>
+      claim(change, change.now + 2 * TIMEOUT_MS),
+    );
+    if (pushes.length === 0) continue;
     const errors = await post(relayUrl, pushes).catch(
       (error: unknown) =>
         new Map(pushes.map(push => [push.token, String(error)])),

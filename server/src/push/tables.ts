@@ -4,6 +4,8 @@ export interface PushRow {
   token: string;
   /** JSON: the relay's notification, less its token. */
   content: string;
+  /** A chat message's text is read when the push leaves, so that no copy outlives an edit or deletion. */
+  messageId: number | null;
   tries: number;
   tryAt: number;
   expiresAt: number;

@@ -39,7 +39,9 @@ export function recognition({
           chooseEmployeeOfMonth(change, caller.id, body, TIME_ZONE),
       );
     },
-    whenDeactivated: async change =>
-      change.send('everyone', {type: 'changed', topic: 'recognition'}),
+    async whenUserChanged(change, user, before) {
+      if (user.active !== before.active)
+        change.send('everyone', {type: 'changed', topic: 'recognition'});
+    },
   };
 }

@@ -14,7 +14,7 @@ import {assignTasks} from './assignTasks';
 import {editTask} from './editTask';
 import {exportTasks} from './exportTasks';
 import {listHistory} from './history';
-import {releaseLeaversWork} from './leavers';
+import {rehomeWork} from './leavers';
 import {listTasks} from './listTasks';
 import {remind, remindersDue} from './reminders';
 import {continueRepeats, listRepeats, repeatsDue, stopRepeat} from './repeats';
@@ -122,7 +122,7 @@ export function tasks(platform: Platform): Feature {
           ),
       },
     ],
-    whenDeactivated: releaseLeaversWork,
+    whenUserChanged: rehomeWork,
     photoViewers: {taskProof: allStaff, taskReference: allStaff},
   };
 }

@@ -1,13 +1,21 @@
-import {OPEN_STATUSES} from '@staffroom/protocol';
+import {
+  OPEN_STATUSES,
+  UNFINISHED_STATUSES,
+  type User,
+  hasRole,
+} from '@staffroom/protocol';
 
-import {getUser} from '../accounts/users';
+import {superAdminIds} from '../accounts/users';
 import type {Change} from '../platform/database/store';
 import {tellOfTask} from './history';
 import {endRepeat} from './repeats';
 import {tellLists} from './tasks';
 
 /** Stops the repeats of someone who was deactivated, and tells each manager who has work with them. */
-export async function releaseLeaversWork(change: Change, userId: string) {
+async function releaseLeaversWork(
+  change: Change,
+  {id: userId, displayName}: User,
+) {
   const {db} = change;
   for (const repeat of await db
     .selectFrom('taskRepeats')
@@ -24,7 +32,7 @@ export async function releaseLeaversWork(change: Change, userId: string) {
     .where('status', 'in', OPEN_STATUSES)
     .execute();
   if (open.length === 0) return;
-  const {displayName} = await getUser(db, userId);
+
   for (const [creatorId, task] of new Map(
     open.map(one => [one.creatorId, one]),
   )) {
@@ -36,4 +44,32 @@ export async function releaseLeaversWork(change: Change, userId: string) {
     );
   }
   tellLists(change, open);
+}
+
+/** Their tasks and repeats go on, because the work still needs doing, but someone must approve it. */
+async function askForHandOver(change: Change, {id, displayName}: User) {
+  const task = await change.db
+    .selectFrom('tasks')
+    .select(['id', 'title'])
+    .where('creatorId', '=', id)
+    .where(eb =>
+      eb('status', 'in', UNFINISHED_STATUSES).or('repeatId', 'is not', null),
+    )
+    .orderBy('dueAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!task) return;
+  await tellOfTask(
+    change,
+    await superAdminIds(change.db),
+    task,
+    `${displayName} is no longer a manager. Hand over their tasks`,
+  );
+}
+
+const manages = (user: User) => user.active && hasRole(user, 'manager');
+
+export async function rehomeWork(change: Change, user: User, before: User) {
+  if (before.active && !user.active) await releaseLeaversWork(change, user);
+  if (manages(before) && !manages(user)) await askForHandOver(change, user);
 }

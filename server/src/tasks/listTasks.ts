@@ -6,6 +6,7 @@ import {
   type TaskPriority,
   type TaskStatus,
   UNFINISHED_STATUSES,
+  idField,
 } from '@staffroom/protocol';
 import {type Compilable, sql} from 'kysely';
 import {z} from 'zod';
@@ -76,7 +77,7 @@ function matching(db: Db, userId: string, filter: TaskFilter) {
 }
 
 // The moments that cut the list into sections stay as they were on its first page.
-const cursorShape = z.tuple([z.int(), z.int(), z.int(), z.int(), z.string()]);
+const cursorShape = z.tuple([z.int(), z.int(), z.int(), z.int(), idField]);
 
 interface Listing {
   userId: string;

@@ -2,12 +2,18 @@ import {
   type TaskDetails,
   type TaskRepeat,
   hasRole,
+  idField,
   isOwnerOrSuperAdmin,
 } from '@staffroom/protocol';
+import {z} from 'zod';
 
 import {getUser} from '../accounts/users';
 import {isoTime} from '../platform/clock';
-import {toPage} from '../platform/database/paging';
+import {
+  decodeSortKey,
+  encodeSortKey,
+  toPage,
+} from '../platform/database/paging';
 import type {Change} from '../platform/database/store';
 import type {Db} from '../platform/database/tables';
 import {Refusal} from '../platform/refusal';
@@ -36,19 +42,20 @@ function toRepeat(row: TaskRepeatRow): TaskRepeat {
 export async function listRepeats(
   db: Db,
   actor: Actor,
-  {cursor = '', limit}: {cursor?: string; limit: number},
+  {cursor, limit}: {cursor?: string; limit: number},
 ) {
+  const [after] = cursor ? decodeSortKey(cursor, z.tuple([idField])) : [''];
   const rows = await db
     .selectFrom('taskRepeats')
     .selectAll()
     .$if(!hasRole(actor, 'superAdmin'), query =>
       query.where('creatorId', '=', actor.id),
     )
-    .where('id', '>', cursor.replaceAll('\0', ''))
+    .where('id', '>', after)
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, limit, toRepeat, row => row.id);
+  return toPage(rows, limit, toRepeat, row => encodeSortKey(row.id));
 }
 
 export async function endRepeat(change: Change, row: TaskRepeatRow) {

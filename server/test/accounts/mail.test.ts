@@ -3,12 +3,19 @@ import {text} from 'node:stream/consumers';
 import {SMTPServer} from 'smtp-server';
 import {expect, onTestFinished, test, vi} from 'vitest';
 
+import {HOUR} from '../../src/platform/clock';
 import {ADMIN_EMAIL, startEmptyCompany} from '../support/company';
 
-async function startWithMail(settings = {}) {
-  const smtp = {mails: [], isRefusing: false};
+async function startWithMail(settings = {}, login = '') {
+  const smtp = {mails: [], passwords: [], isRefusing: false};
   const listener = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: ['STARTTLS'],
+    authOptional: true,
+    allowInsecureAuth: true,
+    onAuth({username, password}, _, done) {
+      smtp.passwords.push(password);
+      done(null, {user: username});
+    },
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, {envelope}, done) {
@@ -26,7 +33,7 @@ async function startWithMail(settings = {}) {
   onTestFinished(() => new Promise(resolve => listener.close(resolve)));
   const company = await startEmptyCompany({
     ADMIN_EMAIL,
-    SMTP_URL: `smtp://127.0.0.1:${listener.server.address().port}`,
+    SMTP_URL: `smtp://${login}127.0.0.1:${listener.server.address().port}`,
     ...settings,
   });
   const ask = (email = ADMIN_EMAIL, headers?) =>
@@ -75,4 +82,42 @@ test("behind a trusted proxy, one client's probing does not throttle another", a
   expect(
     (await ask(ADMIN_EMAIL, {'x-forwarded-for': '192.0.2.2'})).status,
   ).toBe(200);
+});
+
+test('a mail server that offers no encryption is never sent the password', async () => {
+  const {smtp, ask} = await startWithMail({}, 'staffroom:letmein@');
+  expect((await ask()).body.code).toBe('unavailable');
+  expect(smtp.passwords).toEqual([]);
+});
+
+test('invitations outlast a mail outage and a restart, and each goes once', async () => {
+  const {company, smtp, ask} = await startWithMail();
+  await ask();
+  const [code] = smtp.mails.pop().subject.match(/\d{6}/);
+  const admin = company.personOf(
+    await company.anonymous.call(authEndpoints.verify, {
+      body: {email: ADMIN_EMAIL, code},
+    }),
+  );
+  smtp.isRefusing = true;
+  const people = [...'abcdefg'].map(name => ({email: `${name}@example.com`}));
+  const {
+    invited: [mistake, ...wanted],
+  } = await admin.call(userEndpoints.inviteMany, {body: {people}});
+  await admin.call(userEndpoints.change, {
+    params: mistake,
+    body: {active: false},
+  });
+  await company.runJobs();
+  await company.restart();
+  await company.runJobs();
+
+  smtp.isRefusing = false;
+  for (let hours = 0; hours < 2; hours++) {
+    company.clock.advance(HOUR);
+    await company.runJobs();
+  }
+  expect(smtp.mails.flatMap(mail => mail.to).sort()).toEqual(
+    wanted.map(person => person.email),
+  );
 });

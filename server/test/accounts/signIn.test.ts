@@ -126,3 +126,23 @@ test('500 people behind one address all sign in, though a tenth of them mistype'
   }
   expect(new Set(signedIn.map(person => person.id)).size).toBe(500);
 }, 120_000);
+
+test('a mistyped ADMIN_EMAIL can be corrected, until someone is signed in', async () => {
+  const company = await startEmptyCompany({ADMIN_EMAIL: 'bsos@example.com'});
+  const {attempt} = company.anonymous;
+  await attempt(authEndpoints.sendCode, {body: {email: 'bsos@example.com'}});
+  await company.restart({ADMIN_EMAIL: 'boss@example.com'});
+
+  const strayCode = {
+    email: 'boss@example.com',
+    code: company.codeFor('bsos@example.com'),
+  };
+  expect((await attempt(authEndpoints.verify, {body: strayCode})).status).toBe(
+    422,
+  );
+  const boss = await company.signIn('boss@example.com');
+  await company.restart({ADMIN_EMAIL: 'other@example.com'});
+  expect((await boss.call(userEndpoints.list)).items).toMatchObject([
+    {email: 'boss@example.com', displayName: 'Boss', role: 'superAdmin'},
+  ]);
+});

@@ -172,3 +172,16 @@ test("a mute is one person's own, and reaches their other devices", async () => 
   ]);
   expect((await ana.group()).muted).toBe(false);
 });
+
+test('someone who returns to a group whose members were all deactivated becomes its admin', async () => {
+  const {company, ana, ben, cy} = await startGroup();
+  for (const person of [cy, ben, ana]) await company.deactivate(person);
+  await company.admin.call(userEndpoints.change, {
+    params: {id: ben.id},
+    body: {active: true},
+  });
+
+  const returned = await company.signIn(ben.email);
+  const [group] = (await returned.call(chatEndpoints.list)).items;
+  expect(adminsOf(group)).toContain(ben.id);
+});

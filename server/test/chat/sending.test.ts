@@ -1,6 +1,7 @@
 import {chatEndpoints} from '@staffroom/protocol';
 import {expect, test} from 'vitest';
 
+import {startGroup} from '../support/chat';
 import {startCompany} from '../support/company';
 
 async function startChat(settings?) {
@@ -125,4 +126,15 @@ test('history pages newest first, and the list puts the latest chat on top', asy
   expect(
     await ben.call(chatEndpoints.list, {query: {cursor: top.next}}),
   ).toMatchObject({items: [{id: quiet, lastMessage: null}], next: null});
+});
+
+test('the longest message fits a frame, even from a client that escapes all but ASCII', async () => {
+  const {id, ana} = await startGroup();
+  const text = '\\ud83d\\ude00'.repeat(4000);
+  ana.socket.ws.send(
+    `{"type":"message.send","clientId":"long","conversationId":"${id}","text":"${text}"}`,
+  );
+  expect((await ana.socket.next('message.ack')).message.text).toBe(
+    '😀'.repeat(4000),
+  );
 });

@@ -4,6 +4,7 @@ import {join} from 'node:path';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 
+import {removePhotoFiles} from '../../src/media/photoFiles';
 import {DAY} from '../../src/platform/clock';
 import {startGroup} from '../support/chat';
 import {startCompany} from '../support/company';
@@ -120,4 +121,22 @@ test('a photo that is never attached is kept for 30 days', async () => {
     await canDownload(ana, unsent),
   ]).toEqual([true, false]);
   expect(await filesOf(company)).toHaveLength(2);
+});
+
+test('a photo whose files a backup missed is not found, so nobody retries it', async () => {
+  const company = await startCompany();
+  const key = await uploadPhoto(company.admin);
+  await removePhotoFiles(company.server().platform.config, key);
+  expect((await company.admin.request('GET', `/media/${key}`)).status).toBe(
+    404,
+  );
+});
+
+test('a sliver of a photo keeps at least one pixel', async () => {
+  const {admin} = await startCompany();
+  const {body} = await upload(
+    admin,
+    await plainImage(1, 9000).png().toBuffer(),
+  );
+  expect(body).toMatchObject({width: 1, height: 1600});
 });

@@ -3,7 +3,9 @@ import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 
 import {readConfig} from '../../src/platform/config';
+import {startServer} from '../../src/server';
 import {ADMIN_EMAIL, startCompany} from '../support/company';
+import {isPostgres} from '../support/database';
 
 test('every failure has the one error shape', async () => {
   const {admin, anonymous, url} = await startCompany();
@@ -128,6 +130,19 @@ test('a server refuses a database that is newer than itself', async () => {
   );
   await expect(company.restart()).rejects.toThrow('newer Staffroom');
 });
+
+test.runIf(!isPostgres)(
+  'a second server is refused the SQLite folder of a running one',
+  async () => {
+    const company = await startCompany();
+    const {DATA_DIR} = company.server().platform.config;
+    await expect(
+      startServer(readConfig({DATA_DIR, PORT: '0'})),
+    ).rejects.toThrow('Another Staffroom');
+    await company.restart();
+    expect((await company.admin.request('GET', '/me')).status).toBe(200);
+  },
+);
 
 test.each([
   [{PORT: 'eighty'}, 'PORT'],

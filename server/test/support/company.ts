@@ -142,7 +142,8 @@ export async function startEmptyCompany(settings = {}) {
     personOf,
     stop,
     start,
-    restart: () => whileStopped(() => {}),
+    restart: (changedSettings = {}) =>
+      whileStopped(() => (settings = {...settings, ...changedSettings})),
     server: () => server,
     db: () => server.platform.store.db,
     runJobs: () =>

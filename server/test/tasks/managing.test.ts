@@ -1,4 +1,4 @@
-import {taskEndpoints} from '@staffroom/protocol';
+import {taskEndpoints, userEndpoints} from '@staffroom/protocol';
 import {expect, test} from 'vitest';
 
 import {startTeam} from './team';
@@ -120,3 +120,17 @@ test("the export is the filtered list, marked as UTF-8, and users' text stays te
     '',
   ]);
 });
+
+test.each([{active: false}, {role: 'employee'}])(
+  "super admins are asked to hand over a manager's work after the change %o",
+  async body => {
+    const {company, mia, assign, inboxOf} = await startTeam();
+    await assign({repeat: 'daily'});
+    const inbox = await inboxOf(company.admin);
+    for (let times = 0; times < 2; times++)
+      await company.admin.call(userEndpoints.change, {params: mia, body});
+    expect(await inbox()).toEqual([
+      'Mia is no longer a manager. Hand over their tasks | Restock',
+    ]);
+  },
+);

@@ -23,9 +23,7 @@ export const encodeSortKey = (...key: (string | number)[]) =>
 
 export function decodeSortKey<Key>(cursor: string, shape: z.ZodType<Key>) {
   try {
-    const json = Buffer.from(cursor, 'base64url')
-      .toString()
-      .replaceAll('\\u0000', '');
+    const json = Buffer.from(cursor, 'base64url').toString();
     return shape.parse(JSON.parse(json));
   } catch {
     throw invalidField('cursor', 'Not a cursor of this list');

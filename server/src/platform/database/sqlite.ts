@@ -4,12 +4,14 @@ import {LRUCache} from 'lru-cache';
 import {join} from 'node:path';
 
 import type {DeliveryListener, Engine} from './engine';
+import {lockFolder} from './lockFolder';
 import {createSqliteReader} from './sqliteReader';
 import type {Tables} from './tables';
 
 export const sqlitePath = (dataDir: string) => join(dataDir, 'staffroom.db');
 
 export function openSqlite(dataDir: string): Engine {
+  const unlock = lockFolder(dataDir);
   const path = sqlitePath(dataDir);
   const file = new Database(path);
   file.pragma('journal_mode = WAL');
@@ -60,6 +62,7 @@ export function openSqlite(dataDir: string): Engine {
     async close() {
       await reader.close();
       await db.destroy();
+      unlock();
     },
   };
 }

@@ -20,8 +20,6 @@ export interface Change {
   send(to: Audience, frame: ServerFrame): void;
   /** Closes a user's sockets, or those of one session, after the commit. */
   disconnect(userId: string, sessionId?: string): void;
-  /** For effects outside the database, such as mail. */
-  afterCommit(effect: () => void): void;
 }
 
 export type Store = ReturnType<typeof createStore>;
@@ -33,7 +31,7 @@ export function createStore(engine: Engine, clock: Clock) {
     work: (change: Change, counter: Tables['counter']) => Promise<Result>,
   ) {
     let result!: Result;
-    const effects: (() => void)[] = [];
+
     await engine.commit(async db => {
       const before = await db
         .selectFrom('counter')
@@ -50,7 +48,6 @@ export function createStore(engine: Engine, clock: Clock) {
           send: (to, frame) => events.push({to, frame}),
           disconnect: (userId, sessionId) =>
             events.push({disconnect: userId, sessionId}),
-          afterCommit: effect => effects.push(effect),
         },
         counter,
       );
@@ -59,7 +56,6 @@ export function createStore(engine: Engine, clock: Clock) {
       }
       return {cursor: formatCursor(counter), events};
     });
-    for (const effect of effects) effect();
     return result;
   }
 

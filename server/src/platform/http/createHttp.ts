@@ -15,6 +15,10 @@ import {refuseConnection, sendError} from './errors';
 // A query can hold a token or what someone searched for.
 const pathOf = (request: FastifyRequest) => request.url.split('?')[0];
 
+// Clients that fill in a template ask for a first page as `?cursor=&limit=`.
+const withoutEmptyValues = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export async function createHttp(config: Config, output: Writable) {
   const http = Fastify({
     logger: {
@@ -43,12 +47,18 @@ export async function createHttp(config: Config, output: Writable) {
       ),
   });
 
-  http.setValidatorCompiler<z.ZodType>(({schema}) => input => {
-    const result = schema.safeParse(input ?? {});
-    return result.success
-      ? {value: result.data}
-      : {error: invalidInput(result.error)};
-  });
+  http.setValidatorCompiler<z.ZodType>(
+    ({schema, httpPart}) =>
+      (input?: object) => {
+        const given = input ?? {};
+        const result = schema.safeParse(
+          httpPart === 'querystring' ? withoutEmptyValues(given) : given,
+        );
+        return result.success
+          ? {value: result.data}
+          : {error: invalidInput(result.error)};
+      },
+  );
   // Replies are checked by the compiler and by the tests, not on each request.
   http.setSerializerCompiler(() => reply => JSON.stringify(reply));
   http.setErrorHandler(sendError);

@@ -1,4 +1,4 @@
-import {ERROR_STATUS} from '@staffroom/protocol';
+import {ERROR_STATUS, LIMITS} from '@staffroom/protocol';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {STATUS_CODES} from 'node:http';
 import type {Duplex} from 'node:stream';
@@ -9,7 +9,10 @@ function toRefusal(error: FastifyError | Refusal) {
   if (error instanceof Refusal) return error;
   const {statusCode = 500} = error;
   if (statusCode === 413)
-    return new Refusal('too_large', 'The request is too large');
+    return new Refusal(
+      'too_large',
+      `A request can be at most ${LIMITS.requestBytes / 1024} KB`,
+    );
   // A library's 403 must not pass through, because the app signs out on ours.
   if (statusCode === 403 || statusCode === 404) return notFound('address');
   return statusCode < 500

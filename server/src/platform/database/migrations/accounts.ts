@@ -55,6 +55,20 @@ export const accounts: Migration = async ({schema}) => {
     .execute();
 
   await schema
+    .createTable('invitationMails')
+    .addColumn('userId', 'text', column =>
+      primary(column).references('users.id'),
+    )
+    .addColumn('invitedBy', 'text', required)
+    .addColumn('tryAt', 'bigint', required)
+    .execute();
+  await schema
+    .createIndex('invitationMailsByTry')
+    .on('invitationMails')
+    .column('tryAt')
+    .execute();
+
+  await schema
     .createTable('signInAttempts')
     .addColumn('key', 'text', primary)
     .addColumn('count', 'integer', required)

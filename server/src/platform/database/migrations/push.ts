@@ -26,6 +26,7 @@ export const push: Migration = async ({schema}) => {
       column.notNull().references('pushTokens.token').onDelete('cascade'),
     )
     .addColumn('content', 'text', required)
+    .addColumn('messageId', 'bigint')
     .addColumn('tries', 'integer', required)
     .addColumn('tryAt', 'bigint', required)
     .addColumn('expiresAt', 'bigint', required)
