@@ -1,0 +1,101 @@
+import {authEndpoints, taskEndpoints} from '@staffroom/protocol';
+import {readdirSync} from 'node:fs';
+import {cp, mkdtemp, readFile, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {describe, expect, onTestFinished, test} from 'vitest';
+
+import {HOUR, MINUTE} from '../../src/platform/clock';
+import {startEmptyCompany} from '../support/company';
+import {startRelay} from '../support/relay';
+
+// Each folder here was written by a release, and is never changed. Every later one must open it.
+const releases = readdirSync(import.meta.dirname).filter(name =>
+  /^\d/.test(name),
+);
+
+/** The real server on a copy of a release's data folder, a minute after that was last used. */
+async function upgradeFrom(release) {
+  const folder = join(import.meta.dirname, release);
+  const held = JSON.parse(await readFile(join(folder, 'held.json'), 'utf8'));
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'staffroom-stored-'));
+  onTestFinished(() => rm(DATA_DIR, {recursive: true}));
+  await cp(join(folder, 'data'), DATA_DIR, {recursive: true});
+
+  const relay = await startRelay();
+  onTestFinished(() => void relay.close());
+  const company = await startEmptyCompany({
+    TIME_ZONE: 'Europe/London',
+    PUSH_RELAY_URL: relay.url,
+  });
+  company.clock.set(Date.parse(held.stoppedAt) + MINUTE);
+  await company.restore({settings: {DATA_DIR}});
+
+  async function resume(email) {
+    const {refreshToken} = held.people[email];
+    return company.personOf(
+      await company.anonymous.call(authEndpoints.refresh, {
+        body: {refreshToken},
+      }),
+    );
+  }
+  return {folder, held, relay, company, resume};
+}
+
+describe.each(releases)('the data folder of %s', release => {
+  test('opens whole: sessions, records, cursors and the photo', async () => {
+    const {folder, held, resume} = await upgradeFrom(release);
+    for (const [email, {cursor, replies}] of Object.entries(held.people)) {
+      const person = await resume(email);
+      for (const [path, reply] of Object.entries(replies))
+        expect((await person.request('GET', path)).body, path).toMatchObject(
+          reply,
+        );
+      expect(await person.catchUp(cursor)).toMatchObject({
+        reset: null,
+        frames: [{type: 'user.update', user: {email: 'dee@example.com'}}],
+      });
+      expect(
+        (await person.request('GET', `/media/${held.photoKey}`)).body,
+      ).toEqual(
+        await readFile(
+          join(folder, 'data/photos', `${held.photoKey}.full.jpg`),
+        ),
+      );
+    }
+  });
+
+  test('doubles nothing that a phone sends again', async () => {
+    const {held, resume} = await upgradeFrom(release);
+    const [admin, ana] = [
+      await resume('admin@example.com'),
+      await resume('ana@example.com'),
+    ];
+    expect(await (await ana.connect()).ask(held.resent.frame)).toMatchObject({
+      type: 'message.ack',
+      id: held.resent.id,
+    });
+
+    const {path, body, headers} = held.retried;
+    expect((await admin.request('POST', path, body, headers)).status).toBe(200);
+    expect((await ana.request('GET', '/points')).body.items).toHaveLength(1);
+  });
+
+  test('carries on with a sign-in, an invitation, a push and a repeat', async () => {
+    const {held, relay, company, resume} = await upgradeFrom(release);
+    await company.anonymous.call(authEndpoints.verify, {body: held.code});
+    await company.runJobs();
+    expect(company.lines.join('')).toContain('Mail to dee@example.com');
+    expect(relay.pushes).toMatchObject([
+      {tokens: ['sample-token'], message: 'The van is here'},
+    ]);
+
+    company.clock.advance(5 * HOUR);
+    await company.runJobs();
+    const ana = await resume('ana@example.com');
+    expect((await ana.call(taskEndpoints.list)).items).toMatchObject([
+      {status: 'assigned', dueAt: '2027-01-12T12:00:00.000Z'},
+      {status: 'done', dueAt: '2027-01-11T12:00:00.000Z'},
+    ]);
+  });
+});
