@@ -60,7 +60,7 @@ test('a new name and photo reach a colleague, and initials return when the photo
   await button(page, 'Remove photo').click();
   await button(page, 'Remove').click();
   await expect(row.locator('img')).toHaveCount(0);
-  await expect(row).toContainText('AD');
+  await expect(row.locator('[data-initials=AD]')).toBeVisible();
 });
 
 test('a toggle silences its category only, also after a restart with no connection, and calls are always on', async ({

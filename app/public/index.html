@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      [data-initials]::before {
+        content: attr(data-initials);
+      }
     </style>
   </head>
   <body>

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
 import {usePerson} from 'src/hooks/people/usePerson';
@@ -39,9 +39,9 @@ export function Avatar({id, name, size = 'md', icon}: Props) {
             color: ink,
             fontSize: side * INITIALS_SHARE,
             lineHeight: side,
-          }}>
-          {initials}
-        </Text>
+          }}
+          {...asPicture(initials)}
+        />
       ) : (
         <Icon
           name={icon ?? 'account'}
@@ -53,6 +53,11 @@ export function Avatar({id, name, size = 'md', icon}: Props) {
     </View>
   );
 }
+
+// In a browser index.html draws them. As text they would count as part of a button's visible
+// label, which voice control expects its name to repeat.
+const asPicture = (initials: string) =>
+  Platform.OS === 'web' ? {dataSet: {initials}} : {children: initials};
 
 export function toneOf(id: string) {
   const sum = [...id].reduce((total, part) => total + part.charCodeAt(0), 0);
