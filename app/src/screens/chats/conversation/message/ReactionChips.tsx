@@ -51,7 +51,7 @@ export function ReactionChips({
       })}
       {hidden > 0 && (
         <Touchable
-          aria-label={`See all ${all.length} reactions`}
+          aria-label={`+${hidden}, see all ${all.length} reactions`}
           onPress={onShowWho}
           style={styles.target}>
           <View style={styles.chip}>
