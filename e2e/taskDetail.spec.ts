@@ -122,6 +122,76 @@ test('photos and ticks from a basement outlive a restart, and go by themselves w
   expect((await read()).proofKeys).toHaveLength(2);
 });
 
+test('two tabs keep each other’s photos, ticks and comments, and hand the proof in once', async ({
+  company,
+  openWindow,
+}) => {
+  const {ana, act, open, read} = await setUpTask(company, openWindow, {
+    checklist: ['Drain'],
+  });
+  await act(ana, 'accept');
+  const {page, cut, restore} = await open(ana);
+  const other = await page.context().newPage();
+  await other.goto(page.url());
+  await shown(other, 'Ana Costa accepted it');
+  cut();
+  await addProof(page, 'red');
+  await step(page, 'Drain').click();
+  await expect(step(other, 'Drain')).toBeChecked();
+  await other.getByRole('textbox', {name: 'Comment'}).fill('Nearly there');
+  await shown(other, 'Send it when you are back online');
+  await expect(other.getByText('Needs connection')).toHaveCount(1);
+  await page.waitForFunction(() =>
+    localStorage.getItem('persist:taskWork')?.includes('Nearly there'),
+  );
+
+  await page.reload();
+  await expect(ownPhotos(page)).toHaveCount(1);
+  await expect(step(page, 'Drain')).toBeChecked();
+  await expect(page.getByRole('textbox', {name: 'Comment'})).toHaveValue(
+    'Nearly there',
+  );
+
+  restore();
+  await Promise.all([page.reload(), other.reload()]);
+  await button(other, 'Mark done').click();
+  await shown(page, 'Ana Costa marked it done');
+  expect((await read()).proofKeys).toHaveLength(1);
+  await expect(ownPhotos(page)).toHaveCount(0);
+  await expect(ownPhotos(other)).toHaveCount(0);
+  await expect.poll(() => keptPhotoCount(page)).toBe(0);
+});
+
+test('an open task turns overdue without a refresh, and once done it reads Late', async ({
+  company,
+  openWindow,
+}) => {
+  const {mia, ana, path, act, open} = await setUpTask(company, openWindow, {
+    proofRequired: false,
+  });
+  await act(ana, 'accept');
+  const {page} = await open(ana);
+  await page.clock.install();
+  await page.reload();
+  await shown(page, 'Ana Costa accepted it');
+  await expect(page.getByText('Overdue · ')).toHaveCount(0);
+  await page.clock.fastForward('25:00:00');
+  await shown(page, 'Overdue · ');
+
+  // The server judges by its own clock, and takes only a date that is still ahead.
+  let dueAt = new Date();
+  await expect(() => {
+    dueAt = new Date(Date.now() + 1000);
+    return mia.api('PATCH', path, {dueAt});
+  }).toPass();
+  await expect.poll(Date.now).toBeGreaterThan(dueAt.getTime());
+  await act(ana, 'done');
+  await shown(page, 'Late · ');
+  await expect(page.getByText('Overdue · ')).toHaveCount(0);
+  await page.goto('/app/tasks');
+  await expect(button(page, /^Service the boiler/)).toContainText('Late');
+});
+
 test('a stale "done" after a cancellation shows the cancelled task, and keeps the photos and the session', async ({
   company,
   openWindow,

@@ -22,6 +22,7 @@ import {wipePhotosOnLeaving} from './photoWipe';
 import {startReminders} from './reminders';
 import {createStore} from './store';
 import {sendTaskWork} from './taskWork/sendTaskWork';
+import {shareUnsentWork} from './unsentWorkInTabs';
 
 /** The app's store, joined to storage, the server and the device. It needs no screen. */
 export function startStore() {
@@ -49,6 +50,7 @@ export function startStore() {
     dispatch(started(fixedServerUrl));
     startLive(store);
     startCalls(store);
+    shareUnsentWork(store);
     sendTaskWork(store);
     const relay = startClosedApp(store);
     startAlerts(store, relay);

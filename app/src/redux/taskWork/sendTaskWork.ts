@@ -17,7 +17,7 @@ import {
   selectTaskWork,
   selectUploads,
   selectWorkByTask,
-  ticksChanged,
+  ticksSent,
   uploadChanged,
   uploadsRetried,
 } from './taskWorkSlice';
@@ -85,9 +85,8 @@ export function sendTaskWork(store: AppStore) {
     } catch (error) {
       if (mayPass(error)) tickPause.set(backoffMs(tickFailures++), carryOn);
     }
-    // Refused ticks go too: the task has moved on. Ones made meanwhile are sent next.
-    const isLatest = selectTaskWork(getState(), taskId).checked === checked;
-    if (isLatest && !tickPause.isSet()) dispatch(ticksChanged(place));
+    // Refused ticks go too: the task has moved on.
+    if (!tickPause.isSet()) dispatch(ticksSent({...place, checked}));
     isTicking = false;
     carryOn();
   }

@@ -1,4 +1,4 @@
-import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+import {type PayloadAction, createSlice, isAnyOf} from '@reduxjs/toolkit';
 import type {LocalPhoto} from 'src/apis/photos';
 
 import {type AuthState, signedOut} from '../authSlice';
@@ -55,13 +55,19 @@ export const taskWorkSlice = createSlice({
     }),
     proofStored: editing<{id: string; key: string}>((work, {id, key}) => {
       const photo = work.photos.find(each => each.id === id);
-      if (photo) photo.storedAs = key;
+      // Two tabs can each upload it, and the first key may be on its way in a "done".
+      if (photo) photo.storedAs ??= key;
     }),
     proofLost: editing(work =>
       work.photos.forEach(photo => delete photo.storedAs),
     ),
-    ticksChanged: editing<{checked?: string[]}>((work, {checked}) => {
+    ticksChanged: editing<{checked: string[]}>((work, {checked}) => {
       work.checked = checked;
+    }),
+    /** Ticks that were made meanwhile stay, to be sent next. */
+    ticksSent: editing<{checked: string[]}>((work, {checked}) => {
+      if (JSON.stringify(work.checked) === JSON.stringify(checked))
+        delete work.checked;
     }),
     noteTyped: editing<{action: NoteAction; note: string}>(
       (work, {action, note}) => {
@@ -89,10 +95,22 @@ export const {
   proofStored,
   proofLost,
   ticksChanged,
+  ticksSent,
   noteTyped,
   uploadChanged,
   uploadsRetried,
 } = taskWorkSlice.actions;
+
+/** The actions that change what is stored. */
+export const isWorkEdit = isAnyOf(
+  proofAdded,
+  proofRemoved,
+  proofStored,
+  proofLost,
+  ticksChanged,
+  ticksSent,
+  noteTyped,
+);
 
 type State = {auth: AuthState; taskWork: TaskWorkState};
 

@@ -46,10 +46,18 @@ export function NoteForm({taskId, action, send, onAnswered}: Props) {
     onAnswered?.();
   });
 
+  // The task's own buttons, just beneath a comment, already say that they need a connection.
+  const isWaiting = action === 'comment' && offline;
+
   return (
     <>
       <FormTextField
         {...field}
+        hint={
+          isWaiting
+            ? 'Kept on this device. Send it when you are back online.'
+            : field.hint
+        }
         control={control}
         name="note"
         multiline
@@ -58,7 +66,7 @@ export function NoteForm({taskId, action, send, onAnswered}: Props) {
       />
       {(action !== 'comment' || typed !== '') && (
         <>
-          <ActionProblem problem={problem} />
+          {!isWaiting && <ActionProblem problem={problem} />}
           <Button
             {...button}
             loading={isBusy}
