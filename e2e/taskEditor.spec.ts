@@ -239,6 +239,9 @@ test('a copy brings the details and photos, but not the repeat', async ({
   await page.getByRole('switch', {name: /Proof required/}).click();
   await field(page, 'Add a step').fill('Dairy');
   await addPhoto(page);
+  await button(page, 'Photo 1').click();
+  await expect(page.getByRole('img', {name: 'Photo 1 of 1'})).toBeVisible();
+  await page.keyboard.press('Escape');
   await choice(page, 'Daily').click();
   await button(page, 'Assign task').click();
   await expect.poll(allTasks).toHaveLength(1);

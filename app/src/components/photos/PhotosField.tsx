@@ -6,6 +6,7 @@ import {Icon} from 'src/components/text/Icon';
 import {Text} from 'src/components/text/Text';
 import type {FormPhotos} from 'src/hooks/photos/useFormPhotos';
 import {identityOf} from 'src/hooks/photos/usePhotoUri';
+import {usePhotoViewer} from 'src/hooks/photos/usePhotoViewer';
 import {borders, colors, radii, sizes, spacing} from 'src/theme';
 
 import {Photo} from './Photo';
@@ -13,7 +14,9 @@ import {Photo} from './Photo';
 type Props = FieldProps & {photos: FormPhotos};
 
 export function PhotosField({photos, error, ...field}: Props) {
+  const viewer = usePhotoViewer();
   const {items, max} = photos;
+  const viewed = items.map(({photo}) => ({photo, title: field.label}));
   const failure = items.find(item => item.failure)?.failure;
   const addLabel = max === 1 ? 'Add a photo' : 'Add photos';
   return (
@@ -30,6 +33,7 @@ export function PhotosField({photos, error, ...field}: Props) {
               photo={item.photo}
               label={`Photo ${index + 1}`}
               progress={item.progress}
+              onPress={() => viewer.open(viewed, index)}
               style={styles.tile}
             />
             {!!item.failure && (
