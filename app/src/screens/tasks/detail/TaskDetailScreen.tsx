@@ -1,9 +1,8 @@
 import {failureOf} from 'src/apis/ApiError';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
-import {ListState} from 'src/components/lists/ListState';
+import {ReadState} from 'src/components/lists/ReadState';
 import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
-import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import type {ScreenProps} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux/hooks';
 import {selectTask, tasksApi} from 'src/redux/tasksApi';
@@ -17,10 +16,9 @@ export function TaskDetailScreen({
   const {taskId} = route.params;
   const query = tasksApi.useTaskQuery(taskId);
   useFollowTopic('tasks', query);
-  const {error, isFetching, refetch} = query;
   const task = useAppSelector(state => selectTask(state, taskId));
-  const offline = useIsOffline();
-  const failure = error && failureOf(error);
+  const isMissing =
+    !!query.error && failureOf(query.error).code === 'not_found';
 
   return (
     <Screen>
@@ -28,11 +26,9 @@ export function TaskDetailScreen({
       {task ? (
         <TaskDetail key={taskId} stored={task} />
       ) : (
-        <ListState
-          loading={isFetching}
-          offline={offline}
-          error={failure?.code === 'not_found' ? undefined : failure?.message}
-          onRetry={() => void refetch()}
+        <ReadState
+          query={query}
+          isKnown={isMissing}
           empty={{
             icon: 'clipboard-remove-outline',
             title: 'No such task',

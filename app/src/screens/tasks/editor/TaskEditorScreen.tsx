@@ -1,9 +1,8 @@
 import type {Task} from '@staffroom/protocol';
 import {useEffect} from 'react';
-import {failureOf} from 'src/apis/ApiError';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
-import {ListState} from 'src/components/lists/ListState';
+import {ReadState} from 'src/components/lists/ReadState';
 import {useToast} from 'src/contexts/ToastContext';
 import type {ScreenProps} from 'src/navigation/types';
 
@@ -39,15 +38,12 @@ export function TaskEditorScreen({navigation, route: {params = {}}}: Props) {
       <TaskForm title={title} start={start} onBack={goBack} onSaved={leave} />
     );
 
-  const failure = query.error && failureOf(query.error);
   return (
     <Screen>
       <ScreenHeader title={title} onBack={goBack} />
-      <ListState
-        loading={query.isFetching}
-        offline={failure?.code === 'offline'}
-        error={failure?.message}
-        onRetry={query.refetch}
+      <ReadState
+        query={query}
+        isKnown={!!params.messageId}
         empty={{
           icon: 'message-off-outline',
           title: 'The message is not here',

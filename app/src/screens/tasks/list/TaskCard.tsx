@@ -8,7 +8,7 @@ import {usePerson} from 'src/hooks/people/usePerson';
 import {colors, spacing} from 'src/theme';
 
 import {PRIORITY_LOOKS, STATUS_LOOKS, UNKNOWN_PERSON} from '../labels';
-import {TaskFacts} from './TaskFacts';
+import {CardFacts} from './CardFacts';
 
 type Props = {
   task: Task;
@@ -30,7 +30,7 @@ export function TaskCard({task, now, shows, onPress}: Props) {
         <Text variant="name" numberOfLines={2}>
           {task.title}
         </Text>
-        <TaskFacts task={task} now={now} />
+        <CardFacts task={task} now={now} />
         {task.status === 'rejected' && (
           <Text color="textExplanatory" numberOfLines={2}>
             “{task.rejectReason}”

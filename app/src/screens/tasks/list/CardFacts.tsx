@@ -9,41 +9,41 @@ import {RHYTHM_LOOKS, dueLabel, punctualityLook} from '../labels';
 type Props = {task: Task; now: number};
 
 /** When it is due, how far along it is, and whether it comes round again. */
-export function TaskFacts({task, now}: Props) {
+export function CardFacts({task, now}: Props) {
   const {checklist, repeat} = task;
   const ticked = checklist.filter(step => step.done).length;
   const punctuality = punctualityLook(task);
   return (
     <View style={styles.facts}>
       {isOverdue(task, now) ? (
-        <Fact
+        <CardFact
           icon="clock-alert-outline"
           label={dueLabel(task, now)}
           color="dangerText"
         />
       ) : (
-        <Fact icon="clock-outline" label={dueLabel(task, now)} />
+        <CardFact icon="clock-outline" label={dueLabel(task, now)} />
       )}
       {punctuality && (
-        <Fact
+        <CardFact
           {...punctuality}
           color={punctuality.tone === 'danger' ? 'dangerText' : 'successText'}
         />
       )}
       {checklist.length > 0 && (
-        <Fact
+        <CardFact
           icon="format-list-checks"
           label={`${ticked} of ${checklist.length}`}
         />
       )}
-      {repeat && <Fact {...RHYTHM_LOOKS[repeat.rhythm]} />}
+      {repeat && <CardFact {...RHYTHM_LOOKS[repeat.rhythm]} />}
     </View>
   );
 }
 
 type FactProps = {icon: IconName; label: string; color?: ColorName};
 
-function Fact({icon, label, color}: FactProps) {
+function CardFact({icon, label, color}: FactProps) {
   const ink = color ?? 'textSecondary';
   return (
     <View style={styles.fact}>
