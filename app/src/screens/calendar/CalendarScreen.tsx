@@ -1,5 +1,5 @@
 import {hasRole} from '@staffroom/protocol';
-import {startOfToday} from 'date-fns';
+import {startOfDay} from 'date-fns';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FloatingButton} from 'src/components/buttons/FloatingButton';
@@ -7,6 +7,7 @@ import {PillRow} from 'src/components/buttons/PillRow';
 import {SubTabs} from 'src/components/tabs/SubTabs';
 import {dayKey} from 'src/helpers/eventDays';
 import {useMe} from 'src/hooks/account/useMe';
+import {useNow} from 'src/hooks/ui/useNow';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {spacing} from 'src/theme';
 
@@ -26,9 +27,16 @@ export function CalendarScreen() {
   const isManager = hasRole(useMe(), 'manager');
   const navigation = useAppNavigation();
   const [view, setView] = useState<'month' | 'agenda'>('month');
-  const [day, setDay] = useState(startOfToday);
+  const now = useNow();
+  const [chosenDay, setChosenDay] = useState<Date>();
+  // Until a day is chosen it is today, also on a phone that was left open overnight.
+  const day = chosenDay ?? startOfDay(now);
   const [wantsAllShifts, setWantsAllShifts] = useState(false);
   const allShifts = isManager && wantsAllShifts;
+  const emptyHint =
+    isManager && !allShifts
+      ? 'Colleagues’ shifts are under All shifts.'
+      : undefined;
   const header = (
     <View style={styles.header}>
       {isManager && (
@@ -48,12 +56,13 @@ export function CalendarScreen() {
       {view === 'month' ? (
         <MonthView
           day={day}
-          onChoose={setDay}
+          onChoose={setChosenDay}
           allShifts={allShifts}
           header={header}
+          emptyHint={emptyHint}
         />
       ) : (
-        <Agenda allShifts={allShifts} header={header} />
+        <Agenda allShifts={allShifts} header={header} emptyHint={emptyHint} />
       )}
       {isManager && (
         <FloatingButton

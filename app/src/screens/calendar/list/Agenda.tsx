@@ -11,9 +11,13 @@ export const NOTHING_COMING = {
   message: 'Your shifts, meetings and team events will appear here.',
 };
 
-type Props = {allShifts: boolean; header: ReactElement};
+type Props = {allShifts: boolean; header: ReactElement; emptyHint?: string};
 
-export function Agenda({allShifts, header}: Props) {
+export function Agenda({
+  allShifts,
+  header,
+  emptyHint = NOTHING_COMING.message,
+}: Props) {
   const now = useNow();
   const today = startOfDay(now).getTime();
   const query = calendarApi.useEventsInfiniteQuery(
@@ -31,7 +35,7 @@ export function Agenda({allShifts, header}: Props) {
       isKnown={!!list}
       now={now}
       header={header}
-      empty={NOTHING_COMING}
+      empty={{...NOTHING_COMING, message: emptyHint}}
     />
   );
 }

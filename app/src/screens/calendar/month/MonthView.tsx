@@ -11,9 +11,16 @@ type Props = {
   onChoose: (day: Date) => void;
   allShifts: boolean;
   header: ReactElement;
+  emptyHint?: string;
 };
 
-export function MonthView({day, onChoose, allShifts, header}: Props) {
+export function MonthView({
+  day,
+  onChoose,
+  allShifts,
+  header,
+  emptyHint = 'Tap a day with a mark to see what is on.',
+}: Props) {
   const now = useNow();
   const {marks, ...list} = useMonth(day, allShifts, now);
   return (
@@ -29,7 +36,7 @@ export function MonthView({day, onChoose, allShifts, header}: Props) {
       }
       empty={{
         title: 'Nothing on this day',
-        message: 'Tap a day with a mark to see what is on.',
+        message: emptyHint,
       }}
     />
   );
