@@ -38,7 +38,7 @@ test('a message arrives live, and its tick turns to read when the chat is opened
   await openChat(miaPage, chat);
 
   await send(miaPage, 'Is the van loaded?');
-  const row = button(omarPage, /Mia Chen, 1 unread.*Is the van loaded/);
+  const row = button(omarPage, /Mia Chen, .*Is the van loaded.*, 1 unread/);
   await expect(row).toBeVisible();
   await expect(tick(miaPage, 'Is the van loaded?')).toHaveAccessibleName(
     'Sent',

@@ -40,7 +40,7 @@ test('a refused message and edit mark their row, and Retry sends the message onc
       'Not sent. You are no longer in this chat',
     );
   await button(page, 'Back').click();
-  await button(page, /Late shift, not sent/).click();
+  await button(page, /Late shift, .*not sent/).click();
 
   await mia.api('POST', members, {memberIds: [omar.id]});
   await bubble(page, 'Running late')
@@ -99,7 +99,7 @@ test('unread messages that are not on the device stay unread offline, and open o
   socket.close();
   const {page, cut, restore} = await openWindow(omar);
   await page.goto('/app/chats');
-  const row = button(page, /Mia Chen, 40 unread/);
+  const row = button(page, /Mia Chen, .*, 40 unread/);
   await expect(row).toBeVisible();
   await page.clock.install();
 

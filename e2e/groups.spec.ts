@@ -21,11 +21,11 @@ test('a group is made, renamed, joined and left, live on the other side', async 
   await mia.getByRole('textbox', {name: 'Group name'}).fill('  Late   shift ');
   await button(mia, 'Create group').click();
   await expect(
-    button(omar, /^Late shift, Mia created the group/),
+    button(omar, /^Late shift, .*Mia created the group/),
   ).toBeVisible();
   await send(mia, 'Welcome');
   await expect(
-    button(omar, /^Late shift, 1 unread, Mia: Welcome/),
+    button(omar, /^Late shift, .*Mia: Welcome.*, 1 unread/),
   ).toBeVisible();
 
   await mia.goto(`${mia.url()}/info`);

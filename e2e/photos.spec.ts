@@ -278,7 +278,7 @@ test('a caption mentions, and a deletion takes the photo off both devices', asyn
   await choose(page, [await picture('shelf.png', 400, 500, 'teal')]);
   await page.getByRole('textbox', {name: 'Caption'}).fill('@Omar Haddad look');
   await button(page, 'Send photos').click();
-  await button(omarPage, /Late shift, 1 unread, mentions you/).click();
+  await button(omarPage, /Late shift, .*, 1 unread, mentions you/).click();
   for (const each of [page, omarPage])
     await expect.poll(() => storedPhotoCount(each)).toBe(1);
 

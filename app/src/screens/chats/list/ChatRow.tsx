@@ -34,15 +34,16 @@ export const ChatRow = memo(function Row(chat: ChatSummary) {
       ? OUTBOX_MARKS.unsent
       : undefined;
   const delivery = tick === 'sent' || tick === 'read' ? tick : undefined;
+  // Voice control needs the row's words in the order shown, so what is only pictured comes last.
   const spoken = [
     title,
+    time,
+    lead ? `${lead} ${text}` : text,
+    mark?.label.toLowerCase(),
     unreadCount > 0 && `${unreadCount} unread`,
     isMentioned && 'mentions you',
     conversation.muted && 'muted',
-    mark?.label.toLowerCase(),
-    lead ? `${lead} ${text}` : text,
     delivery,
-    time,
   ];
 
   return (
