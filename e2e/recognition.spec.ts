@@ -112,6 +112,19 @@ test('points are typed in any digits or stepped, and an award that fails is kept
   await expect(places(page)).toHaveCount(1);
 });
 
+test('a sheet opened by keyboard hands the focus back when it closes', async ({
+  company,
+  openWindow,
+}) => {
+  const {page} = await openWindow(company.admin);
+  await page.goto('/app/recognition/award');
+  const colleague = page.getByRole('button', {name: /^Colleague/});
+  await colleague.press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(colleague).toBeFocused();
+});
+
 test('choosing the employee of the month again says whom it replaces, and everyone sees it at once', async ({
   company,
   openWindow,

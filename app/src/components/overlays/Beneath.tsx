@@ -1,6 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useFocusReturn} from './useFocusReturn';
+
 // `inert` keeps a browser's Tab key inside the overlay.
 const COVERED = {'aria-hidden': true, inert: true};
 
@@ -8,6 +10,7 @@ type Props = PropsWithChildren<{isCovered: boolean}>;
 
 /** What an overlay may cover. While it does, neither keys nor screen readers reach this. */
 export function Beneath({isCovered, children}: Props) {
+  useFocusReturn(isCovered);
   return (
     <View
       {...(isCovered && COVERED)}
