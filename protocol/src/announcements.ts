@@ -6,7 +6,7 @@ import {LIMITS} from './limits';
 import {photoSizeSchema} from './media';
 import {requiredLine, requiredText} from './text';
 
-export const announcementSchema = z.object({
+const announcementSchema = z.object({
   id: z.string(),
   authorId: z.string(),
   title: z.string(),

@@ -21,13 +21,13 @@ export const plainDigits = (typed: string) =>
     })
     .join('');
 
-export const codeField = z
+const codeField = z
   .string('Enter the code')
   .max(64)
   .overwrite(plainDigits)
   .length(LIMITS.codeDigits, `The code has ${LIMITS.codeDigits} digits`);
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
   user: userSchema,

@@ -55,7 +55,7 @@ export function eventEndProblem({
     : undefined;
 }
 
-export const calendarEventSchema = z.object({
+const calendarEventSchema = z.object({
   id: z.string(),
   type: eventTypeSchema,
   title: z.string(),

@@ -27,7 +27,7 @@ const callMemberSchema = z.object({
 });
 export type CallMember = z.infer<typeof callMemberSchema>;
 
-export const callSchema = z.object({
+const callSchema = z.object({
   /** A lowercase UUID, as the system's call screen needs. */
   id: z.string(),
   roomName: z.string(),

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {Endpoint} from './endpoint';
 import {serverFrameSchema} from './frames';
 
-export const syncPageSchema = z.object({
+const syncPageSchema = z.object({
   /**
    * Set when the cursor was absent or names a history that the database no longer has. The client
    * then forgets its cache, but not its outbox. It will be sent every person and conversation, and

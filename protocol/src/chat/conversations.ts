@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {messageSchema} from './messages';
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   userId: z.string(),
   isAdmin: z.boolean(),
   /** The member sees the messages whose ids are above this. */

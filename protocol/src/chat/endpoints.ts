@@ -14,7 +14,7 @@ import {requiredLine} from '../text';
 import {conversationSchema} from './conversations';
 import {messageIdField, messageSchema} from './messages';
 
-export const groupNameField = requiredLine('Group name', LIMITS.groupName);
+const groupNameField = requiredLine('Group name', LIMITS.groupName);
 
 const colleagueIds = z
   .array(idField)

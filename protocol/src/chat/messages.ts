@@ -13,7 +13,7 @@ export const messageIdField = z
   .regex(/^(\d{1,15}|[1-8]\d{15})$/, 'Not a valid message id');
 
 /** A line that the server writes into a chat. Its sender is the person who acted. */
-export const chatLineSchema = z.discriminatedUnion('kind', [
+const chatLineSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('created'), name: z.string()}),
   z.object({kind: z.literal('renamed'), name: z.string()}),
   z.object({kind: z.literal('added'), userIds: z.array(z.string())}),

@@ -20,7 +20,7 @@ export const TASK_STATUSES = [
   'approved',
   'cancelled',
 ] as const;
-export const taskStatusSchema = z.enum(TASK_STATUSES);
+const taskStatusSchema = z.enum(TASK_STATUSES);
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
 /** The assignee has work to do. Only these fall overdue. */

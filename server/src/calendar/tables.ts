@@ -10,7 +10,7 @@ import type {Flag} from '../platform/database/tables';
 /** A list looks back this many days for events still running. Shifts are many, but short. */
 export const LENGTH_CLASSES = [1, LIMITS.eventDays] as const;
 
-export interface EventRow {
+interface EventRow {
   id: string;
   type: EventType;
   title: string;

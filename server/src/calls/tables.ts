@@ -1,6 +1,6 @@
 import type {Call, CallKind, CallMember} from '@staffroom/protocol';
 
-export interface CallRow {
+interface CallRow {
   id: string;
   conversationId: string;
   callerId: string;

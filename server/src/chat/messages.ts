@@ -9,7 +9,7 @@ import {isoTime} from '../platform/clock';
 import {invalidField} from '../platform/refusal';
 import type {MessageRow} from './tables';
 
-export type MessageExtras = Partial<
+type MessageExtras = Partial<
   Pick<Message, 'imageKey' | 'imageSize' | 'replyToId' | 'mentionIds'>
 >;
 

@@ -7,7 +7,7 @@ import {notFound} from '../platform/refusal';
 import {conversationsOfMessages, memberIdsOf} from './membership';
 import type {MemberRow} from './tables';
 
-export interface ReadMark {
+interface ReadMark {
   userId: string;
   conversationId: string;
   lastReadMessageId: string;

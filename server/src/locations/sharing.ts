@@ -13,7 +13,7 @@ import {Refusal} from '../platform/refusal';
 export const PINGS_KEPT_MS = DAY;
 const CLOCK_TOLERANCE_MS = MINUTE;
 
-export type Sharer = Pick<Caller, 'id' | 'sessionId' | 'isFieldStaff'>;
+type Sharer = Pick<Caller, 'id' | 'sessionId' | 'isFieldStaff'>;
 
 function checkFieldStaff({isFieldStaff}: Pick<Sharer, 'isFieldStaff'>) {
   if (!isFieldStaff)

@@ -1,7 +1,7 @@
 import type {Db, Tables} from './tables';
 
 /** A place in the database's history. */
-export interface Cursor {
+interface Cursor {
   epoch: string;
   version: number;
   /** Set while a new device is still being sent the records from before its first request. */
