@@ -1,13 +1,17 @@
 import {getStateFromPath} from '@react-navigation/native';
 import type {User} from '@staffroom/protocol';
 import {useEffect, useMemo, useState} from 'react';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 
 import {linkingFor} from './routes';
 
 const ORIGIN = /^(staffroom:\/\/|https?:\/\/[^/]+)/;
 
 const NAMES_A_SCREEN = /^\/?app\/[^?]/;
+
+/** Known at once in a browser, where the first screen is drawn before a promise could give it. */
+const pageAddress = () =>
+  Platform.OS === 'web' ? location.pathname + location.search : undefined;
 
 const signedOutStateOf = (path: string) =>
   getStateFromPath(path, linkingFor(null).config);
@@ -23,7 +27,9 @@ function destinationOf(url: string) {
 export function useLinks(user: User | null) {
   const isSignedIn = user !== null;
   // Undefined until the launch link has been read, and null when no link is waiting.
-  const [waitingUrl, setWaitingUrl] = useState<string | null>();
+  const [waitingUrl, setWaitingUrl] = useState<string | null | undefined>(
+    pageAddress,
+  );
   const isSpent = waitingUrl === null;
 
   useEffect(() => {
