@@ -166,7 +166,7 @@ export function createApiClient({
     startSession: sessions.start,
     endSession,
     /** Tells the server of the sign-outs that could not reach it. */
-    finishSignOuts: farewells.retry,
+    finishSignOuts: () => farewells.retry(),
   };
 }
 

@@ -51,6 +51,8 @@ export function createFarewells() {
 
   return {
     send,
-    retry: async () => void (await Promise.all(waiting.splice(0).map(send))),
+    async retry() {
+      await Promise.all(waiting.splice(0).map(send));
+    },
   };
 }
