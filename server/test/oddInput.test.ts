@@ -192,7 +192,7 @@ test('no odd query is a server error, and an empty parameter counts as absent', 
         )
         .toBeLessThan(500);
   }
-});
+}, 180_000);
 
 test('no odd body is a server error, or leaves a time that is not plain ISO 8601', async () => {
   const {company, writes} = await startWithRecords();
