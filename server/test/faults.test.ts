@@ -18,7 +18,8 @@ test.runIf(!isPostgres)(
 test.runIf(!isPostgres)(
   'floods and rubbish are refused while others keep chatting',
   async () => {
-    expect((await floodWhileOthersChat()).problems).toEqual([]);
+    // A slow machine sends requests no faster than the default allowance refills.
+    expect((await floodWhileOthersChat('300')).problems).toEqual([]);
   },
   LONG,
 );
