@@ -176,6 +176,9 @@ test('an overnight shift shows on both of the phone’s days, also offline', asy
   );
   cut();
   await page.reload();
+  await expect(day(page, 12)).toBeChecked();
+  await skipTo(page, at('13T00:01'));
+  await expect(day(page, 13)).toBeChecked();
 
   for (const date of [14, 15]) {
     await expect(day(page, date)).toHaveAccessibleName(/shift$/);

@@ -1,5 +1,5 @@
 import type {CalendarEvent, EventType, RsvpAnswer} from '@staffroom/protocol';
-import {isSameDay} from 'date-fns';
+import {format, isSameDay} from 'date-fns';
 import type {IconName} from 'src/components/text/Icon';
 import {clockTime} from 'src/helpers/clockTime';
 import {momentLabel} from 'src/helpers/momentLabel';
@@ -28,7 +28,12 @@ export function timesLabel(
   now: number,
   day?: Date,
 ) {
-  const label = (time: string, known?: Date | string) =>
-    known && isSameDay(time, known) ? clockTime(time) : momentLabel(time, now);
+  function label(time: string, known?: Date | string) {
+    if (known && isSameDay(time, known)) return clockTime(time);
+    // Under another day's heading, "Today" would be read as that day.
+    return day
+      ? `${format(time, 'EEE d MMM')}, ${clockTime(time)}`
+      : momentLabel(time, now);
+  }
   return `${label(startAt, day)} – ${label(endAt, day ?? startAt)}`;
 }

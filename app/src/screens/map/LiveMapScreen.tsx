@@ -1,13 +1,16 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Pill} from 'src/components/buttons/Pill';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
+import {Text} from 'src/components/text/Text';
 import {useSheet} from 'src/contexts/SheetContext';
 import {hasMap} from 'src/device/PinMap';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import type {ScreenProps} from 'src/navigation/types';
+import {spacing} from 'src/theme';
 
 import {SightingRow} from './components/SightingRow';
 import {SightingSheet} from './components/SightingSheet';
@@ -64,6 +67,17 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
         renderItem={({item}) => (
           <SightingRow sighting={item} onPress={() => open(item.person.id)} />
         )}
+        ListFooterComponent={
+          hasMap() ? null : (
+            <Text
+              variant="explanation"
+              color="textSecondary"
+              style={styles.note}>
+              The map itself is in the phone app, once your company has added a
+              Google Maps key.
+            </Text>
+          )
+        }
       />
     );
   }
@@ -92,3 +106,5 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({note: {padding: spacing.gutter}});

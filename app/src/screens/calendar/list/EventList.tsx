@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Spinner} from 'src/components/feedback/Spinner';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
@@ -23,9 +23,19 @@ type Props = {
   now: number;
   header: ReactElement;
   empty: {title: string; message: string};
+  /** Beneath a month, a full-size empty state would be off the screen. */
+  compact?: boolean;
 };
 
-export function EventList({rows, query, isKnown, now, header, empty}: Props) {
+export function EventList({
+  rows,
+  query,
+  isKnown,
+  now,
+  header,
+  empty,
+  compact,
+}: Props) {
   const pullToRefresh = usePullToRefresh(query.refetch);
   return (
     <>
@@ -50,11 +60,14 @@ export function EventList({rows, query, isKnown, now, header, empty}: Props) {
         ListHeaderComponent={header}
         ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
         ListEmptyComponent={
-          <ReadState
-            query={query}
-            isKnown={isKnown}
-            empty={{icon: 'calendar-blank-outline', ...empty}}
-          />
+          <View style={styles.card}>
+            <ReadState
+              compact={compact}
+              query={query}
+              isKnown={isKnown}
+              empty={{icon: 'calendar-blank-outline', ...empty}}
+            />
+          </View>
         }
       />
     </>

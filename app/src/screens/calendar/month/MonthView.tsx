@@ -26,6 +26,7 @@ export function MonthView({
   return (
     <EventList
       {...list}
+      compact
       now={now}
       header={
         <>

@@ -60,7 +60,7 @@ export function UnsentProof({task, proof, isLocked, onPlaced}: Props) {
         : 'No photo is needed, but you can add some.';
     return offline && photos.some(photo => !photo.storedAs)
       ? 'Kept on this device. They upload by themselves when you reconnect.'
-      : 'They are handed in when you mark the task done.';
+      : 'Photos are handed in when you mark the task done.';
   }
 
   async function remove(unwanted: ProofPhoto[]) {
