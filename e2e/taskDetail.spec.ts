@@ -135,6 +135,8 @@ test('two tabs keep each other’s photos, ticks and comments, and hand the proo
   await other.goto(page.url());
   await shown(other, 'Ana Costa accepted it');
   cut();
+  // A tab behind another draws about one frame a second.
+  await page.bringToFront();
   await addProof(page, 'red');
   await step(page, 'Drain').click();
   await expect(step(other, 'Drain')).toBeChecked();
@@ -154,6 +156,7 @@ test('two tabs keep each other’s photos, ticks and comments, and hand the proo
 
   restore();
   await Promise.all([page.reload(), other.reload()]);
+  await other.bringToFront();
   await button(other, 'Mark done').click();
   await shown(page, 'Ana Costa marked it done');
   expect((await read()).proofKeys).toHaveLength(1);
