@@ -81,12 +81,15 @@ export function AnnouncementEditor({original}: Props) {
         multiline
         style={styles.body}
       />
-{!original && <SwitchRow
-        flush
-        title="Pin to Home"
-        subtitle={`Everyone’s Home shows the newest ${PINNED_ON_HOME} that are pinned.`}
-        value={!!pinned.value}
-        onChange={pinned.onChange} />}
+      {!original && (
+        <SwitchRow
+          flush
+          title="Pin to Home"
+          subtitle={`Everyone’s Home shows the newest ${PINNED_ON_HOME} that are pinned.`}
+          value={!!pinned.value}
+          onChange={pinned.onChange}
+        />
+      )}
       <PhotosField label="Image" optional photos={photos} />
     </FormScreen>
   );
