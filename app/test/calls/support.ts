@@ -8,7 +8,7 @@ import {startCompany} from '../../../server/test/support/company';
 import {createDevice} from '../live/support/device';
 
 /** A phone with the app's own call logic, whose links connect as soon as they are asked for. */
-export function createPhone(serverUrl: string) {
+function createPhone(serverUrl: string) {
   const device = createDevice(serverUrl);
   const media = {
     allowsMicrophone: true,

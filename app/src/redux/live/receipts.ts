@@ -14,7 +14,7 @@ export interface Receipts {
 export type Tick = ChatEntry['status'] | 'read';
 
 /** Among the active members, other than the sender, who could see the message. */
-export const receiptsOf = weakMapMemoize(
+const receiptsOf = weakMapMemoize(
   (
     members: Member[],
     people: PeopleState,

@@ -1,7 +1,7 @@
 import {LONGEST_SHIFT_MS, type SharingStatus} from '@staffroom/protocol';
 import type {Fix, LocationAccess} from 'src/device/location';
 
-export const PING_EVERY_MS = 5 * 60_000;
+const PING_EVERY_MS = 5 * 60_000;
 const PING_EVERY_M = 100;
 /** A phone's first fix can be one that it remembers from long before the shift. */
 const OLDEST_FIX_MS = 2 * 60_000;
