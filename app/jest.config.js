@@ -21,5 +21,5 @@ module.exports = {
   // After a failure the app may still be signed in, and would go on reconnecting.
   forceExit: true,
   // The first test compiles the whole app.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
