@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {ROLE_LABELS, type User, matchesSearch} from '@staffroom/protocol';
 import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState} from 'src/components/feedback/EmptyState';
 import {SearchField} from 'src/components/inputs/SearchField';
 import {ListRow} from 'src/components/lists/ListRow';
+import {LongList} from 'src/components/lists/LongList';
 import {Icon} from 'src/components/text/Icon';
 import {spacing} from 'src/theme';
 
@@ -69,7 +69,7 @@ export function PeoplePicker({
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <LongList
         data={found}
         keyExtractor={person => person.id}
         renderItem={renderPerson}

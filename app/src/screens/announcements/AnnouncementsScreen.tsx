@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {hasRole} from '@staffroom/protocol';
 import {StyleSheet, View} from 'react-native';
 import {FloatingButton} from 'src/components/buttons/FloatingButton';
 import {Spinner} from 'src/components/feedback/Spinner';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {LongList} from 'src/components/lists/LongList';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {useMe} from 'src/hooks/account/useMe';
 import {useNow} from 'src/hooks/ui/useNow';
@@ -27,7 +27,7 @@ export function AnnouncementsScreen({
     <Screen>
       <ScreenHeader title="Announcements" onBack={() => navigation.goBack()} />
       {query.data && <OutOfDate {...query} />}
-      <FlashList
+      <LongList
         {...pullToRefresh}
         data={query.data?.pages.flatMap(page => page.items) ?? []}
         keyExtractor={({id}) => id}

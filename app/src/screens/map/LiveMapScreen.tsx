@@ -1,9 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Pill} from 'src/components/buttons/Pill';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {LongList} from 'src/components/lists/LongList';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {Text} from 'src/components/text/Text';
 import {useSheet} from 'src/contexts/SheetContext';
@@ -59,7 +59,7 @@ export function LiveMapScreen({navigation}: ScreenProps<'LiveMap'>) {
     if (isMapShown)
       return <SightingsMap sightings={sightings} onPress={open} />;
     return (
-      <FlashList
+      <LongList
         {...pull}
         data={sightings}
         keyExtractor={({person}) => person.id}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {ROLE_LABELS, type User, matchesSearch} from '@staffroom/protocol';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -7,6 +6,7 @@ import {SearchField} from 'src/components/inputs/SearchField';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
 import {ListState} from 'src/components/lists/ListState';
+import {LongList} from 'src/components/lists/LongList';
 import {usePeople} from 'src/hooks/people/usePeople';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
 import type {ScreenProps} from 'src/navigation/types';
@@ -65,7 +65,7 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>) {
           }}
         />
       ) : (
-        <FlashList
+        <LongList
           data={found}
           keyExtractor={person => person.id}
           keyboardShouldPersistTaps="handled"

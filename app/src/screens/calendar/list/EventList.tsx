@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Spinner} from 'src/components/feedback/Spinner';
+import {LongList} from 'src/components/lists/LongList';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
 import {sizes, spacing} from 'src/theme';
@@ -40,7 +40,7 @@ export function EventList({
   return (
     <>
       {(isKnown || rows.length > 0) && <OutOfDate {...query} />}
-      <FlashList
+      <LongList
         {...pullToRefresh}
         data={rows}
         keyExtractor={({day, event}) => `${day.getTime()}/${event?.id ?? ''}`}

@@ -1,6 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
+import {LongList} from 'src/components/lists/LongList';
 import {useSheet} from 'src/contexts/SheetContext';
 import {useMe} from 'src/hooks/account/useMe';
 import {useDirectChat} from 'src/hooks/chat/useDirectChat';
@@ -59,7 +59,7 @@ export function GroupInfo({group}: Props) {
     amAdmin || (!isMe && person.active);
 
   return (
-    <FlashList
+    <LongList
       data={members}
       keyExtractor={member => member.person.id}
       renderItem={({item}) => (

@@ -1,9 +1,10 @@
 import {useIsFocused, useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FloatingButton} from 'src/components/buttons/FloatingButton';
 import {ListState} from 'src/components/lists/ListState';
+import {LongList} from 'src/components/lists/LongList';
 import {useSyncState} from 'src/hooks/chat/useSyncState';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
 import {useAppSelector} from 'src/redux/hooks';
@@ -39,7 +40,7 @@ export function ChatList() {
           }}
         />
       ) : (
-        <FlashList
+        <LongList
           ref={list}
           data={chats}
           keyExtractor={chat => chat.conversation.id}

@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {ROLE_LABELS} from '@staffroom/protocol';
 import {StyleSheet} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
 import {ListRow} from 'src/components/lists/ListRow';
+import {LongList} from 'src/components/lists/LongList';
 import {Avatar} from 'src/components/people/Avatar';
 import {Text} from 'src/components/text/Text';
 import {useDirectChat} from 'src/hooks/chat/useDirectChat';
@@ -68,7 +68,7 @@ export function AllResults({query}: Props) {
   }
 
   return (
-    <FlashList
+    <LongList
       data={results}
       keyExtractor={result => `${result.kind} ${result.key}`}
       getItemType={result => result.kind}

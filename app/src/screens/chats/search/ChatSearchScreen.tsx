@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {searchWords} from '@staffroom/protocol';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -7,6 +6,7 @@ import {EmptyState} from 'src/components/feedback/EmptyState';
 import {SearchField} from 'src/components/inputs/SearchField';
 import {Screen} from 'src/components/layout/Screen';
 import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {LongList} from 'src/components/lists/LongList';
 import {useChatIdentity} from 'src/hooks/chat/useChatIdentity';
 import type {ScreenProps} from 'src/navigation/types';
 import {useAppNavigation} from 'src/navigation/useAppNavigation';
@@ -67,7 +67,7 @@ function ChatSearch({chat}: Props) {
 function Hits({chat, query}: Props & {query: string}) {
   const search = useMessageSearch(query, chat.id);
   return (
-    <FlashList
+    <LongList
       data={search.hits}
       keyExtractor={message => message.id}
       renderItem={({item}) => (

@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Spinner} from 'src/components/feedback/Spinner';
+import {LongList} from 'src/components/lists/LongList';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
@@ -41,7 +41,7 @@ export function PagedList<Row>({
   return (
     <>
       {rows.size > 0 && <OutOfDate {...query} />}
-      <FlashList
+      <LongList
         {...pullToRefresh}
         data={[...rows.values()]}
         keyExtractor={keyOf}

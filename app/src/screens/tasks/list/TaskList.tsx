@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import type {TaskFilter} from '@staffroom/protocol';
 import {type ComponentProps, type ReactElement, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Spinner} from 'src/components/feedback/Spinner';
+import {LongList} from 'src/components/lists/LongList';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {Text} from 'src/components/text/Text';
 import {useIsOffline} from 'src/hooks/requests/useIsOffline';
@@ -41,7 +41,7 @@ export function TaskList({filter, header, empty}: Props) {
   return (
     <>
       {tasks.length > 0 && <OutOfDate {...query} />}
-      <FlashList
+      <LongList
         {...pullToRefresh}
         data={rows}
         keyExtractor={row => ('group' in row ? row.group : row.id)}

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
 import {hasRole} from '@staffroom/protocol';
+import {LongList} from 'src/components/lists/LongList';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {useMe} from 'src/hooks/account/useMe';
 import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
@@ -18,7 +18,7 @@ export function Repeats() {
   return (
     <>
       {query.data && <OutOfDate {...query} />}
-      <FlashList
+      <LongList
         {...pullToRefresh}
         data={query.data?.pages.flatMap(page => page.items) ?? []}
         keyExtractor={({id}) => id}

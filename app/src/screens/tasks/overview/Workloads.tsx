@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import {LongList} from 'src/components/lists/LongList';
 import {OutOfDate, ReadState} from 'src/components/lists/ReadState';
 import {useFollowTopic} from 'src/hooks/requests/useFollowTopic';
 import {usePullToRefresh} from 'src/hooks/ui/usePullToRefresh';
@@ -26,7 +26,7 @@ export function Workloads() {
   return (
     <>
       {query.data && <OutOfDate {...query} />}
-      <FlashList
+      <LongList
         {...pullToRefresh}
         data={workloads}
         keyExtractor={({userId}) => userId}

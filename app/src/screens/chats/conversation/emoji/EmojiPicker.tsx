@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {SearchField} from 'src/components/inputs/SearchField';
 import {ListState} from 'src/components/lists/ListState';
+import {LongList} from 'src/components/lists/LongList';
 import {Text} from 'src/components/text/Text';
 import {sizes, spacing} from 'src/theme';
 
@@ -91,7 +91,7 @@ export function EmojiPicker({onPick}: Props) {
         ))}
       </View>
       {lines.length > 0 ? (
-        <FlashList
+        <LongList
           key={query}
           data={lines}
           getItemType={line => typeof line}

@@ -1,6 +1,7 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
+import {LongList} from 'src/components/lists/LongList';
 import {useMe} from 'src/hooks/account/useMe';
 import {useHistory} from 'src/hooks/chat/useHistory';
 import {useReadMark} from 'src/hooks/chat/useReadMark';
@@ -84,7 +85,7 @@ export function MessageList({entries: held, place}: Props) {
 
   return (
     <>
-      <FlashList
+      <LongList
         ref={list}
         aria-label="Messages"
         data={entries}
